@@ -1,0 +1,40 @@
+import { conflict } from '../errors.js';
+import { acknowledgeAlert, alertsOpenedBetween, findAlert, listAlerts } from '../models/alerts.js';
+import { lastNumber } from '../models/counters.js';
+import { scopeOf } from '../models/scope.js';
+import { ALERTS } from '../services/wakeups.js';
+import { alertView } from '../views/alerts.js';
+import { listView } from '../views/lists.js';
+import { lockRecord, reading, writing } from './helpers.js';
+
+const FEED_LIMIT = 1000;
+
+export const list = reading(async ({ db, user, input }) =>
+  listView(await listAlerts(db, await scopeOf(db, user, input.siteId), input), alertView),
+);
+
+export const acknowledge = writing(async (call) => {
+  const { db, user, id, input } = call;
+  const { record: alert } = await lockRecord(call, () => findAlert(db, id), { thing: 'alert' });
+  if (alert.state === 'resolved') throw conflict('already_resolved', 'This alert has already cleared');
+  if (alert.state === 'acknowledged') {
+    const note = alert.ackNote ? `: “${alert.ackNote}”` : '';
+    throw conflict('already_acknowledged', `Already acknowledged by ${alert.ackByEmail}${note}`);
+  }
+  await acknowledgeAlert(db, alert, user.id, input.note ?? null);
+  return alertView(await findAlert(db, id));
+});
+
+export function feed(call) {
+  const { db, input, response, wakeups, identify } = call;
+  let position = input.after ?? Infinity;
+  return wakeups.hold({ topic: ALERTS, seconds: input.wait, response }, async (woken) => {
+    const { user } = woken ? await identify() : call;
+    const latest = await lastNumber(db, 'alerts');
+    const scope = await scopeOf(db, user);
+    // With no cursor, or one from beyond the end as after restoring a backup, the feed starts from now.
+    const alerts = position < latest ? await alertsOpenedBetween(db, scope, position, latest, FEED_LIMIT) : [];
+    position = alerts[FEED_LIMIT - 1]?.seq ?? latest;
+    return { items: alerts.map(alertView), cursor: String(position) };
+  });
+}

@@ -1,0 +1,70 @@
+import { conflict, invalid } from '../errors.js';
+import { applyAwaitingSales } from '../ingest/index.js';
+import { audit } from '../models/audit.js';
+import { deleteDispenser, findDispenser, findPump, insertDispenser, updateDispenser } from '../models/dispensers.js';
+import { nozzlesOf, replaceNozzles } from '../models/nozzles.js';
+import { latestSalesOf } from '../models/sales.js';
+import { lockSite } from '../models/sites.js';
+import { fromThousandths, toThousandths } from '../rules/decimals.js';
+import { detailOf } from './dispensers.js';
+import { changesTo, checkPosition, lockRecord, writing } from './helpers.js';
+
+const lockDispenser = (call) =>
+  lockRecord(call, () => findDispenser(call.db, call.id, call.now), { thing: 'dispenser', history: true });
+
+const nozzleRows = (nozzles) =>
+  nozzles
+    .map((nozzle) => ({ ...nozzle, unitPrice: toThousandths(nozzle.unitPrice) }))
+    .sort((a, b) => a.number - b.number);
+
+const inWords = (nozzles) =>
+  nozzles.map(({ number, grade, unitPrice }) => `${number} ${grade} at ${fromThousandths(unitPrice)}`);
+
+async function checkPumpIsFree(db, siteId, pumpNumber) {
+  const holder = await findPump(db, siteId, pumpNumber);
+  if (holder) throw conflict('pump_taken', `${holder.name} already has pump number ${pumpNumber}`, 'pumpNumber');
+}
+
+export const create = writing(async (call) => {
+  const { db, now } = call;
+  const { nozzles = [], ...fields } = call.input;
+  const site = await lockSite(db, fields.siteId);
+  if (!site) throw invalid('siteId', 'That site does not exist');
+  await checkPumpIsFree(db, site.id, fields.pumpNumber);
+
+  const id = await insertDispenser(db, fields, now);
+  await replaceNozzles(db, id, nozzleRows(nozzles));
+  await audit(call, 'dispenser_create', id, { ...call.input, siteName: site.name });
+  await applyAwaitingSales({ db, site, now }, fields.pumpNumber);
+  return detailOf({ ...call, id });
+});
+
+export const update = writing(async (call) => {
+  const { db, id, now } = call;
+  const { nozzles, ...fields } = call.input;
+  const { record: current, site } = await lockDispenser(call);
+  const before = await nozzlesOf(db, [id]);
+  const after = nozzles ? nozzleRows(nozzles) : before;
+  const changes = changesTo({ ...current, nozzles: inWords(before) }, { ...fields, nozzles: inWords(after) });
+  if (!changes) return detailOf(call);
+
+  if (changes.siteId) throw invalid('siteId', "A dispenser can't move to another site");
+  if (changes.pumpNumber) await checkPumpIsFree(db, site.id, fields.pumpNumber);
+  checkPosition({ ...current, ...fields });
+
+  await updateDispenser(db, id, { name: current.name, ...fields });
+  if (changes.nozzles) await replaceNozzles(db, id, after);
+  await audit(call, 'dispenser_edit', id, { name: current.name, siteName: site.name, changes });
+  if (changes.pumpNumber) await applyAwaitingSales({ db, site, now }, fields.pumpNumber);
+  return detailOf(call);
+});
+
+export const remove = writing(async (call) => {
+  const { db, id } = call;
+  const { record, site } = await lockDispenser(call);
+  const [sale] = await latestSalesOf(db, id, 1);
+  if (sale)
+    throw conflict('has_sales', "This dispenser has transactions and can't be deleted. Archive the site instead.");
+  await deleteDispenser(db, id);
+  await audit(call, 'dispenser_delete', id, { name: record.name, siteName: site.name });
+});

@@ -1,0 +1,34 @@
+import { applyEvents } from '../ingest/index.js';
+import { readEvent } from '../inputs/events.js';
+import { pendingCommandsAt } from '../models/commands.js';
+import { dispensersAt } from '../models/dispensers.js';
+import { nozzlesOf } from '../models/nozzles.js';
+import { findSite, updateSite } from '../models/sites.js';
+import { ALERTS, commandsAt } from '../services/wakeups.js';
+import { gatewayCommandView } from '../views/commands.js';
+import { gatewaySiteView } from '../views/sites.js';
+import { reading } from './helpers.js';
+
+export async function postEvents({ db, siteId, input, now, wakeups }) {
+  const events = input.events.map(readEvent);
+  const { results, raisedAlert } = await db.transaction(async (trx) => {
+    const site = await updateSite(trx, siteId, { lastGatewayAt: now });
+    return applyEvents({ db: trx, site, now }, events);
+  });
+  if (raisedAlert) wakeups.announce(ALERTS);
+  return { results };
+}
+
+export const pollCommands = ({ db, siteId, input, clock, response, wakeups, identify }) =>
+  wakeups.hold({ topic: commandsAt(siteId), seconds: input.wait, response }, async (woken) => {
+    if (woken) await identify();
+    const now = clock();
+    const commands = await pendingCommandsAt(db, siteId, now);
+    return { items: commands.map((command) => gatewayCommandView(command, now)) };
+  });
+
+export const showSite = reading(async ({ db, siteId }) => {
+  const dispensers = await dispensersAt(db, siteId);
+  const dispenserIds = dispensers.map(({ id }) => id);
+  return gatewaySiteView(await findSite(db, siteId), dispensers, await nozzlesOf(db, dispenserIds));
+});

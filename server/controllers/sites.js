@@ -1,0 +1,54 @@
+import { conflict, found } from '../errors.js';
+import { audit } from '../models/audit.js';
+import { pageOfRefusedSales } from '../models/refusedSales.js';
+import { checkSite, scopeOf } from '../models/scope.js';
+import { insertSite, listAllSites, listSites, lockSite, updateSite } from '../models/sites.js';
+import { rebuildTotals, siteHasSales } from '../models/totals.js';
+import { currencies, timeZones } from '../rules/siteOptions.js';
+import { digestOf, newGatewayKey } from '../services/secrets.js';
+import { listView } from '../views/lists.js';
+import { refusedSaleView, siteView } from '../views/sites.js';
+import { changesTo, checkPosition, reading, writing } from './helpers.js';
+
+export async function list({ db, user, input, now }) {
+  const scope = await scopeOf(db, user);
+  const sites = await (input.includeArchived && !scope.operatorId ? listAllSites(db) : listSites(db, scope));
+  return listView(sites, (site) => siteView(site, now));
+}
+
+export const show = async ({ db, user, id, now }) => siteView(await checkSite(db, user, id, { history: true }), now);
+
+export const options = () => ({ timeZones, currencies });
+
+export const create = writing(async (call) => {
+  const site = await insertSite(call.db, call.input);
+  await audit(call, 'site_create', site.id, call.input);
+  return siteView(site, call.now);
+});
+
+export const update = writing(async (call) => {
+  const { db, id, input, now } = call;
+  const current = siteView(found(await lockSite(db, id), 'site'), now);
+  const changes = changesTo(current, input);
+  if (!changes) return current;
+  if (changes.currency && (await siteHasSales(db, id))) {
+    throw conflict('has_sales', "A site's currency can't change once it has sales", 'currency');
+  }
+  const site = await updateSite(db, id, input);
+  checkPosition(site);
+  if (changes.timeZone) await rebuildTotals(db, id);
+  await audit(call, 'site_edit', id, { name: current.name, changes });
+  return siteView(site, now);
+});
+
+export const issueGatewayKey = writing(async (call) => {
+  const key = newGatewayKey();
+  const site = found(await updateSite(call.db, call.id, { gatewayKeyHash: digestOf(key) }), 'site');
+  await audit(call, 'site_key', site.id, { name: site.name });
+  return { key };
+});
+
+export const refusedSales = reading(async ({ db, user, id, input }) => {
+  await checkSite(db, user, id, { history: true });
+  return listView(await pageOfRefusedSales(db, id, input.page), refusedSaleView);
+});

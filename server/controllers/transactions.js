@@ -1,0 +1,56 @@
+import { PAGE_SIZE } from '../database/sql.js';
+import { invalid } from '../errors.js';
+import { cursorAt } from '../inputs/requests.js';
+import { lastNumber } from '../models/counters.js';
+import { findDispenser } from '../models/dispensers.js';
+import { countSales, pageOfSales } from '../models/salePages.js';
+import { findSale } from '../models/sales.js';
+import { checkRecord, scopeOf } from '../models/scope.js';
+import { gradesSold } from '../models/totals.js';
+import { compareNames } from '../rules/names.js';
+import { listView } from '../views/lists.js';
+import { transactionView } from '../views/transactions.js';
+import { reading } from './helpers.js';
+
+const history = true;
+
+/** Checked on every page, so a cursor gives nobody more than they could ask for. */
+async function scopeFor({ db, user, now }, { siteId, dispenserId }) {
+  if (!dispenserId) return scopeOf(db, user, siteId, { history });
+  const dispenser = await findDispenser(db, dispenserId, now);
+  await checkRecord(db, user, dispenser, { thing: 'dispenser', history });
+  if (siteId && siteId !== dispenser.siteId) throw invalid('dispenserId', 'That dispenser is not at the chosen site');
+  return { siteId: dispenser.siteId };
+}
+
+export const list = reading(async (call) => {
+  const { db } = call;
+  const { page, cursor, ...asked } = call.input;
+  const filters = cursor?.filters ?? asked;
+  const differing = Object.keys(asked).find((name) => asked[name] && asked[name] !== filters[name]);
+  if (differing) throw invalid(differing, 'This filter differs from the one that the cursor was made with');
+  const query = { ...filters, scope: await scopeFor(call, filters) };
+
+  const watermark = cursor?.watermark ?? (await lastNumber(db, 'sales'));
+  const total = cursor?.total ?? (await countSales(db, query, watermark));
+  const here = cursor ?? { filters, watermark, total, passed: (page - 1) * PAGE_SIZE };
+  const { passed, after } = here;
+  const size = Math.min(PAGE_SIZE, total - passed);
+  const sales = await pageOfSales(db, query, { watermark, after, skip: after ? 0 : passed, size });
+
+  const last = passed + PAGE_SIZE < total && sales[PAGE_SIZE - 1];
+  return {
+    items: sales.map(transactionView),
+    total,
+    cursor: last ? cursorAt({ ...here, passed: passed + PAGE_SIZE, after: [last.endedAt, last.seq] }) : null,
+    pageCursor: cursorAt(here),
+  };
+});
+
+export const show = async ({ db, user, id }) =>
+  transactionView(await checkRecord(db, user, await findSale(db, id), { thing: 'transaction', history }));
+
+export async function grades({ db, user, input }) {
+  const names = await gradesSold(db, await scopeOf(db, user, input.siteId, { history }));
+  return listView(names.sort(compareNames));
+}

@@ -1,0 +1,57 @@
+import { conflict, found, invalid } from '../errors.js';
+import { audit } from '../models/audit.js';
+import { allSitesExist } from '../models/sites.js';
+import * as users from '../models/users.js';
+import { compareNames } from '../rules/names.js';
+import { listView } from '../views/lists.js';
+import { codeView, userView } from '../views/users.js';
+import { changesTo, reading, writing } from './helpers.js';
+
+const viewOf = async (db, id) => userView(found(await users.findUserWithSites(db, id), 'user'));
+
+async function checkedFields({ db, id, input }) {
+  const holder = input.email && (await users.findUserByEmail(db, input.email));
+  if (holder && holder.id !== id) throw conflict('email_taken', 'A user with this email already exists', 'email');
+  if (!input.siteIds) return input;
+  const siteIds = [...new Set(input.siteIds)].sort();
+  if (!(await allSitesExist(db, siteIds))) throw invalid('siteIds', 'One of these sites does not exist');
+  return { ...input, siteIds };
+}
+
+export const list = reading(async ({ db }) => {
+  const all = await users.listUsersWithSites(db);
+  all.sort((a, b) => compareNames(a.email, b.email));
+  return listView(all, userView);
+});
+
+export const invite = writing(async (call) => {
+  const { db, now } = call;
+  await users.lockAccounts(db);
+  const fields = await checkedFields(call);
+  const id = await users.insertUser(db, fields, now);
+  await audit(call, 'user_invite', id, fields);
+  return { user: await viewOf(db, id), ...codeView(await users.issueCode(db, id, now)) };
+});
+
+export const update = writing(async (call) => {
+  const { db, id } = call;
+  await users.lockAccounts(db);
+  const current = await viewOf(db, id);
+  const fields = await checkedFields(call);
+  const changes = changesTo(current, fields);
+  if (!changes) return current;
+
+  await users.updateUser(db, id, fields);
+  if ((await users.countActiveAdmins(db)) === 0) {
+    throw conflict('last_admin', "The last active administrator can't be disabled or demoted");
+  }
+  await audit(call, 'user_edit', id, { email: current.email, changes });
+  return viewOf(db, id);
+});
+
+export const issueCode = writing(async (call) => {
+  const { db, id, now, reason } = call;
+  const { email } = found(await users.findUser(db, id), 'user');
+  await audit(call, 'user_code', id, { email, reason });
+  return codeView(await users.issueCode(db, id, now));
+});

@@ -1,0 +1,47 @@
+// What the models need beyond Knex's builder. Where the databases differ, each one's client supplies its side.
+export const PAGE_SIZE = 25;
+
+const quoted = (name) => `"${name}"`;
+
+/** Runs `read` on one unchanging view of the database. */
+export const inSnapshot = (db, read) => db.transaction(read, { isolationLevel: 'repeatable read', readOnly: true });
+
+/** Makes other transactions that ask for the same name wait until this one ends. */
+export const holdLock = (trx, name) => trx.client.holdLock(name);
+
+/** A `column in (…)` condition whose SQL is the same for any number of values. */
+export const inList = (db, column, values) => db.client.inList(column, values);
+
+/** A join condition that runs `subquery` for each outer row and looks its results up in `column`. */
+export const inCorrelated = (db, column, subquery) => db.client.inCorrelated(column, subquery);
+
+/**
+ * Inserts any number of rows of one shape. Where a row's `key` exists, the columns in `replace` are overwritten and
+ * those in `add` are added to.
+ */
+export async function saveRows(db, table, rows, { key, replace = [], add = [] } = {}) {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  const changes = [
+    ...replace.map(quoted).map((column) => `${column} = excluded.${column}`),
+    ...add.map(quoted).map((column) => `${column} = ${table}.${column} + excluded.${column}`),
+  ];
+  const onConflict = key ? `on conflict (${key.map(quoted)}) do update set ${changes}` : '';
+  await db.client.insertMany({ table, columns, columnList: columns.map(quoted).join(), onConflict }, rows);
+}
+
+export async function countOf(query) {
+  const [{ count }] = await query.clone().clearSelect().clearOrder().count({ count: '*' });
+  return count;
+}
+
+/** The query's first `limit` rows, or all of them, and how many there are in all. */
+export async function listOf(query, limit) {
+  const items = await (limit ? query.clone().limit(limit) : query);
+  return { items, total: items.length === limit ? await countOf(query) : items.length };
+}
+
+export async function pageOf(query, page) {
+  const total = await countOf(query);
+  return { items: await query.limit(PAGE_SIZE).offset((page - 1) * PAGE_SIZE), total };
+}

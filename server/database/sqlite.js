@@ -1,0 +1,75 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import BetterSqliteClient from 'knex/lib/dialects/better-sqlite3/index.js';
+import SqliteTransaction from 'knex/lib/dialects/sqlite3/execution/sqlite-transaction.js';
+import { memoize } from '../memoize.js';
+
+const OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
+
+export const databaseFile = (dataDir) => path.resolve(dataDir, 'fuel-pump-monitoring.sqlite');
+
+class Transaction extends SqliteTransaction {
+  // A plain BEGIN that later writes fails at once if another process wrote meanwhile. IMMEDIATE waits its turn.
+  begin(connection) {
+    return this.query(connection, this.readOnly ? 'BEGIN' : 'BEGIN IMMEDIATE');
+  }
+}
+
+/** Knex's SQLite client, with reused statements and SQLite's side of the helpers in sql.js. */
+class Client extends BetterSqliteClient {
+  async acquireRawConnection() {
+    const connection = await super.acquireRawConnection();
+    connection.pragma('busy_timeout = 2000');
+    if (!connection.readonly) connection.pragma('journal_mode = WAL');
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+    connection.prepare = memoize(500, connection.prepare.bind(connection));
+    return connection;
+  }
+
+  validateConnection(connection) {
+    // Knex does not roll back after a failed COMMIT.
+    if (connection.inTransaction) connection.exec('ROLLBACK');
+    return connection.open;
+  }
+
+  transaction(...settings) {
+    return new Transaction(this, ...settings);
+  }
+
+  async _query(connection, query) {
+    try {
+      if (!query.options?.run) return await super._query(connection, query);
+      query.options.run(connection.prepare(query.sql));
+      return query;
+    } catch (error) {
+      throw Object.assign(error, { outage: OUTAGE.test(error.code) });
+    }
+  }
+
+  inList(column, values) {
+    return this.raw('?? in (select value from json_each(?))', [column, JSON.stringify(values)]);
+  }
+
+  inCorrelated(column, subquery) {
+    return this.raw('?? in ?', [column, subquery]);
+  }
+
+  insertMany({ table, columns, columnList, onConflict }, rows) {
+    const bindable = (value) => (typeof value === 'boolean' ? Number(value) : value);
+    const run = (statement) => rows.forEach((row) => statement.run(...columns.map((name) => bindable(row[name]))));
+    const slots = columns.map(() => '?');
+    return this.raw(`insert into ${table} (${columnList}) values (${slots}) ${onConflict}`).options({ run });
+  }
+
+  // A writing transaction already has the whole database to itself.
+  async holdLock() {}
+}
+
+/** `image` is a serialized database, with which a worker reads a copy of one that is in memory. */
+export function sqliteSettings({ dataDir, image, readonly }) {
+  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const inMemory = image ? Buffer.from(image.buffer, image.byteOffset, image.byteLength) : ':memory:';
+  const filename = dataDir ? databaseFile(dataDir) : inMemory;
+  return { client: Client, connection: { filename, options: { readonly } }, useNullAsDefault: true };
+}

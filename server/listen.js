@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6 } from 'node:net';
+
+const GRACE_MS = 10_000;
+// Longer than the minute that reverse proxies keep an idle connection, so that they never reuse one as it closes.
+const KEEP_ALIVE_MS = 65_000;
+
+/** Serves `app`. `close` lets the requests in hand finish, then drops every connection. */
+export async function listen(app, { host, port }) {
+  let inHand = 0;
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
+    inHand += 1;
+    if (!server.listening) response.setHeader('Connection', 'close');
+    response.once('close', () => {
+      inHand -= 1;
+      dropConnectionsIfDone();
+    });
+    app(request, response);
+  });
+  function dropConnectionsIfDone() {
+    if (inHand === 0 && !server.listening) server.closeAllConnections();
+  }
+
+  await once(server.listen({ host, port, backlog: 2048 }), 'listening');
+  return {
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`,
+    async close() {
+      const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      const closed = once(server.close(), 'close');
+      dropConnectionsIfDone();
+      await closed;
+      clearTimeout(deadline);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { isOutage } from '../database/index.js';
+import { Refusal } from '../errors.js';
+
+/** What is safe to log of an error. A driver's other fields can quote whole rows. */
+export const loggable = ({ code, message, stack }) => ({ error: { code, message, stack } });
+
+function refusalFor(error) {
+  if (error instanceof Refusal) return error;
+  if (isOutage(error)) {
+    const refusal = new Refusal(503, 'unavailable', 'The database is unavailable. Try again in a moment.');
+    return Object.assign(refusal, { retryAfterSeconds: 5 });
+  }
+  if (error.status === 413) return new Refusal(413, 'too_large', `The body is over the limit of ${error.limit} bytes`);
+  if (error.type === 'entity.parse.failed') return new Refusal(400, 'invalid', 'The body must be a valid JSON object');
+  if (error.status >= 400 && error.status < 500) {
+    return new Refusal(400, 'invalid', "The request's address, encoding or body could not be read");
+  }
+  return new Refusal(500, 'internal', 'Something went wrong on the server');
+}
+
+export const replyToError = (logger) => (error, request, response, _next) => {
+  if (response.headersSent) return response.destroy();
+  const { status, code, message, fields, retryAfterSeconds } = refusalFor(error);
+  if (status >= 500) logger.error({ ...loggable(error), method: request.method, path: request.path }, message);
+  if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
+  return response.status(status).json({ error: { code, message, fields } });
+};

@@ -1,0 +1,13 @@
+// Sales and alerts are numbered from a row that stays locked until the commit. Unlike a database sequence, numbers
+// therefore become visible in order, and a cursor never passes one that has yet to land.
+
+/** Reserves `count` numbers and gives the first. */
+export async function takeNumbers(trx, name, count) {
+  const [{ value }] = await trx('counters').where({ name }).increment('value', count).returning('value');
+  return value - count + 1;
+}
+
+export async function lastNumber(db, name) {
+  const { value } = await db('counters').where({ name }).first('value');
+  return value;
+}

@@ -1,0 +1,65 @@
+import { v7 as uuid } from 'uuid';
+import { listOf, saveRows } from '../database/sql.js';
+import { NO_LIVE_SALE } from '../rules/liveness.js';
+import { searchKey } from '../rules/names.js';
+import { within } from './scope.js';
+import { bySiteName } from './sites.js';
+import { packedCountsAt, statusAt, unpackCounts } from './status.js';
+
+const LISTED = ['id', 'siteId', 'name', 'pumpNumber', 'lat', 'lng', 'firmware', 'lockedFlag', 'lastSeenAt'];
+const REPORTED = ['lastSeenAt', 'firmware', 'lockedFlag', 'lockChangedAt', 'lockChangedAtSite'];
+
+const rowOf = (fields) => (fields.name ? { ...fields, searchName: searchKey(fields.name) } : fields);
+
+const withSites = (db) => db('dispensers').join('sites', 'sites.id', 'dispensers.siteId');
+
+const withStatus = (db, now) => withSites(db).select({ siteName: 'sites.name', status: statusAt(db, now) });
+
+export const findDispenser = (db, id, now) =>
+  withStatus(db, now).where('dispensers.id', id).first('dispensers.*', 'sites.currency');
+
+export const findPump = (db, siteId, pumpNumber) => db('dispensers').where({ siteId, pumpNumber }).first();
+
+export const dispensersAt = (db, siteId) => db('dispensers').where({ siteId }).orderBy('pumpNumber');
+
+export function listDispensers(db, scope, { status, search, located, limit }, now) {
+  const query = withStatus(db, now)
+    .select(...LISTED.map((column) => `dispensers.${column}`), 'saleSeenAt', 'saleVolume', 'saleAmount')
+    .select('unresolvedCritical')
+    .modify(within, scope)
+    .modify(bySiteName)
+    .orderBy('pumpNumber');
+  if (status) query.where(statusAt(db, now), status);
+  if (search) query.whereRaw(`"searchName" like ? escape '!'`, `%${searchKey(search).replace(/[!%_]/g, '!$&')}%`);
+  if (located === true) query.whereNotNull('dispensers.lat');
+  if (located === false) query.whereNull('dispensers.lat');
+  return listOf(query, limit);
+}
+
+/** Each site's located dispensers as one point, with their counts by status. */
+export async function listClusters(db, scope, now) {
+  // Averaging directions keeps a site that straddles the 180th meridian in its place.
+  const meanDirection = 'degrees(atan2(avg(sin(radians(dispensers.lng))), avg(cos(radians(dispensers.lng)))))';
+  const rows = await withSites(db)
+    .select('sites.id', 'sites.name', { lng: db.raw(meanDirection), counts: packedCountsAt(db, now) })
+    .avg({ lat: 'dispensers.lat' })
+    .whereNotNull('dispensers.lat')
+    .modify(within, scope)
+    .groupBy('sites.sortName', 'sites.id')
+    .modify(bySiteName);
+  return rows.map((row) => ({ ...row, counts: unpackCounts(row.counts) }));
+}
+
+export async function insertDispenser(db, fields, now) {
+  const id = uuid();
+  await db('dispensers').insert({ id, ...rowOf(fields), createdAt: now });
+  return id;
+}
+
+export const updateDispenser = (db, id, changes) => db('dispensers').where({ id }).update(rowOf(changes));
+
+export const deleteDispenser = (db, id) => db('dispensers').where({ id }).delete();
+
+/** Stores what a gateway reported of rows from `dispensersAt`. */
+export const saveReported = (db, dispensers) =>
+  saveRows(db, 'dispensers', dispensers, { key: ['id'], replace: [...REPORTED, ...Object.keys(NO_LIVE_SALE)] });

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { listenToServers, notifyServers } from '../database/postgres.js';
+
+export const ALERTS = 'alerts';
+export const commandsAt = (siteId) => `commands:${siteId}`;
+
+/** Holds long polls, and wakes them when their topic has news on this server or another on the same PostgreSQL. */
+export async function createWakeups({ db, databaseUrl, logger }) {
+  const serverId = randomUUID();
+  const polls = new Set();
+  let closed = false;
+
+  const wakeAll = () => polls.forEach((poll) => poll.wake());
+  const wakeHere = (topic) => polls.forEach((poll) => poll.topic === topic && poll.wake());
+  const onError = (error) => logger.debug({ reason: error.message }, 'Other servers cannot be reached');
+  function onMessage(message) {
+    const [sender, topic] = message.split(' ');
+    if (sender !== serverId) wakeHere(topic);
+  }
+  // News may have been missed while disconnected, so every poll looks again on connecting.
+  const stopListening = databaseUrl && (await listenToServers(databaseUrl, { onMessage, onConnect: wakeAll, onError }));
+
+  return {
+    /** Call once the news is committed. */
+    announce(topic) {
+      wakeHere(topic);
+      if (databaseUrl) notifyServers(db, `${serverId} ${topic}`).catch(onError);
+    },
+
+    /** Calls `look` now and on each wake-up, until it gives `items`, the time is up or the caller hangs up. */
+    async hold({ topic, seconds, response }, look) {
+      const poll = { topic, over: seconds === 0 };
+      function end() {
+        poll.over = true;
+        poll.wake();
+      }
+      const timer = setTimeout(end, seconds * 1000);
+      response.once('close', end);
+      polls.add(poll);
+      try {
+        for (let woken = false; ; woken = true) {
+          // Armed before looking, so that news which lands during the look is not slept through.
+          const news = new Promise((resolve) => (poll.wake = resolve));
+          const reply = await look(woken);
+          if (reply.items.length > 0 || poll.over || closed) return reply;
+          await news;
+        }
+      } finally {
+        clearTimeout(timer);
+        polls.delete(poll);
+      }
+    },
+
+    async close() {
+      closed = true;
+      wakeAll();
+      if (stopListening) await stopListening();
+    },
+  };
+}

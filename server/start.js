@@ -1,0 +1,49 @@
+import { pino } from 'pino';
+import { createFirstAdmin } from './administrators.js';
+import { createApp } from './app.js';
+import { migrate, openDatabase } from './database/index.js';
+import { startReportRunner } from './jobs/reportRunner.js';
+import { listen } from './listen.js';
+import { readSigningSecret } from './models/sessions.js';
+import { createPasswords } from './services/passwords.js';
+import { createThrottle } from './services/throttle.js';
+import { createTokens } from './services/tokens.js';
+import { createWakeups } from './services/wakeups.js';
+
+/**
+ * Migrates the database and serves the API, and the browser build in `webDir` if given. With neither `databaseUrl`
+ * nor `dataDir` the database is in memory. `now` is the server's only clock. `createdAdmin` is set when this start
+ * made the first administrator.
+ */
+export async function startServer(settings = {}) {
+  const { host = '127.0.0.1', port = 0, databaseUrl, dataDir, now = Date.now } = settings;
+  const logger = settings.logger ?? pino({ enabled: false });
+  const clock = () => Math.floor(now());
+  const location = { databaseUrl, dataDir };
+  const db = openDatabase(location, logger);
+  const throttles = { passwords: createThrottle(clock), codes: createThrottle(clock) };
+  const services = { db, clock, logger, throttles, passwords: createPasswords() };
+  let http;
+  let stopping;
+
+  async function stop() {
+    await Promise.all([http?.close(), services.wakeups?.close(), services.reportRunner?.close()]);
+    await services.passwords.close();
+    await db.destroy();
+  }
+
+  try {
+    await migrate(db);
+    services.tokens = createTokens(await readSigningSecret(db));
+    services.wakeups = await createWakeups({ db, databaseUrl, logger });
+    services.reportRunner = startReportRunner({ db, location, clock, logger });
+    // The port is taken first: a start that fails on a busy one must not use up the password that is shown once.
+    const serve = async () => (http = await listen(createApp(services, settings), { host, port }));
+    services.ready = serve().then(() => createFirstAdmin(services, settings.admin));
+    const createdAdmin = await services.ready;
+    return { url: http.url, db, createdAdmin, close: () => (stopping ??= stop()) };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,64 @@
+import { fromHundredths, fromThousandths } from '../rules/decimals.js';
+import { hasLiveSale } from '../rules/liveness.js';
+import { isoTime } from '../rules/time.js';
+import { alertView } from './alerts.js';
+import { commandView } from './commands.js';
+import { transactionView } from './transactions.js';
+
+export function dispenserView(dispenser, now) {
+  const { id, siteId, siteName, name, pumpNumber, lat, lng, firmware, status } = dispenser;
+  const selling = hasLiveSale(dispenser, now);
+  return {
+    id,
+    siteId,
+    siteName,
+    name,
+    pumpNumber,
+    lat,
+    lng,
+    firmware,
+    status,
+    lockedFlag: Boolean(dispenser.lockedFlag),
+    lastSeenAt: isoTime(dispenser.lastSeenAt),
+    currentVolume: selling ? fromThousandths(dispenser.saleVolume) : null,
+    currentAmount: selling ? fromHundredths(dispenser.saleAmount) : null,
+    fault: dispenser.unresolvedCritical > 0,
+  };
+}
+
+const nozzleView = ({ id, number, grade, unitPrice, totalizer }) => ({
+  id,
+  number,
+  grade,
+  unitPrice: fromThousandths(unitPrice),
+  totalizer: fromThousandths(totalizer),
+});
+
+export function dispenserDetailView({ dispenser, nozzles, command, alerts, sales }, now) {
+  const listed = dispenserView(dispenser, now);
+  const sale = {
+    nozzle: dispenser.saleNozzle,
+    grade: nozzles.find(({ number }) => number === dispenser.saleNozzle)?.grade ?? null,
+    volume: listed.currentVolume,
+    amount: listed.currentAmount,
+    startedAt: isoTime(dispenser.saleStartedAt),
+  };
+  return {
+    ...listed,
+    currency: dispenser.currency,
+    nozzles: nozzles.map(nozzleView),
+    sale: hasLiveSale(dispenser, now) ? sale : null,
+    lockChangedAtSite: Boolean(dispenser.lockChangedAtSite),
+    command: command ? commandView(command, now) : null,
+    alerts: alerts.map(alertView),
+    transactions: sales.map(transactionView),
+  };
+}
+
+const toCentimetre = (degrees) => Number(degrees.toFixed(7));
+
+export const clusterView = (cluster) => ({
+  ...cluster,
+  lat: toCentimetre(cluster.lat),
+  lng: toCentimetre(cluster.lng),
+});
