@@ -1,0 +1,17 @@
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const colourLiteral = {
+  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+  message: 'Take colours from the tokens in app/constants.',
+};
+
+export default [
+  { ignores: ['dist/', 'build/', 'data/', '.expo/'] },
+  ...expo,
+  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }] } },
+  { ignores: ['app/**', 'inputs/**'], languageOptions: { globals: globals.node } },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['app/**'], ignores: ['app/constants/**'], rules: { 'no-restricted-syntax': ['error', colourLiteral] } },
+  { files: ['app/**'], ignores: ['app/services/**'], rules: { 'no-restricted-imports': ['error', 'axios'] } },
+];
