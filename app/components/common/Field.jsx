@@ -1,0 +1,67 @@
+import { useController } from 'react-hook-form';
+import { InputBox } from './InputBox';
+import { Down } from './Layout';
+import { Pills } from './Pills';
+import { Text } from './Text';
+
+/** A control with its label above it and its error, or else its hint, below. */
+export function Field({ label, hint, error, children }) {
+  return (
+    <Down gap="tight">
+      <Text type="label" tone="muted">
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text type="label" tone="red" role="alert" aria-live="polite">
+          {error}
+        </Text>
+      ) : (
+        hint && (
+          <Text type="caption" tone="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </Down>
+  );
+}
+
+const exact = { autoCapitalize: 'none', autoCorrect: false };
+const KEYBOARDS = {
+  email: { ...exact, inputMode: 'email', autoComplete: 'email' },
+  password: { ...exact, secureTextEntry: true, autoComplete: 'current-password' },
+  newPassword: { ...exact, secureTextEntry: true, autoComplete: 'new-password' },
+};
+
+/** The typed field `name` of a `useServerForm`. On the `last` one, the return key sends the form. */
+export function TextField({ form, name, label, hint, kind, last = false, ...props }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <InputBox
+        ref={ref}
+        label={label}
+        value={String(value ?? '')}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        invalid={fieldState.invalid}
+        onSubmitEditing={last ? form.submit : undefined}
+        {...KEYBOARDS[kind]}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+export function PillsField({ form, name, label, options }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <Pills label={label} options={options} value={field.value} onChange={field.onChange} />
+    </Field>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { GAP } from '../../constants/layout';
+import { Panel } from './Card';
+import { Down } from './Layout';
+import { Text } from './Text';
+
+export function Figure({ label, value, note, ...props }) {
+  return (
+    <Down accessible style={styles.figure} {...props}>
+      <Text type="label" tone="muted">
+        {label}
+      </Text>
+      <Text type="strong">{value}</Text>
+      {note ? (
+        <Text type="caption" tone="muted">
+          {note}
+        </Text>
+      ) : null}
+    </Down>
+  );
+}
+
+/** A grey strip of figures that wraps when they don't fit. */
+export function FigureStrip({ children }) {
+  return <Panel style={styles.strip}>{children}</Panel>;
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.medium },
+  figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

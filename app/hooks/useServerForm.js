@@ -1,0 +1,39 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAction } from './useAction';
+
+/**
+ * A form that is checked by the server's own `schema` and sent to `endpoint`, for the record `id` if there is one.
+ * What the server says about a field shows beside it; any other failure is the form's `failure`. Once saved, it holds
+ * the reply as `saved.data` and sends nothing more.
+ */
+export function useServerForm({ schema, values, endpoint, id, onSaved }) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: values });
+  const [saved, setSaved] = useState(null);
+  const action = useAction(endpoint, (data, body) => {
+    setSaved({ data });
+    onSaved?.(data, body);
+  });
+
+  const fieldErrors = (error) =>
+    Object.entries(error?.fields ?? {}).filter(([name]) => form.getValues(name) !== undefined);
+
+  const submit = form.handleSubmit(async (body) => {
+    if (saved) return;
+    const { error } = await action.run({ ...body, id });
+    fieldErrors(error).forEach(([name, message]) => form.setError(name, { message }, { shouldFocus: true }));
+  });
+
+  return {
+    control: form.control,
+    setValue: form.setValue,
+    clearErrors: form.clearErrors,
+    getValues: form.getValues,
+    submit: () => submit(),
+    busy: action.busy,
+    saved,
+    unsaved: form.formState.isDirty && !saved,
+    failure: fieldErrors(action.error).length ? undefined : action.error,
+  };
+}

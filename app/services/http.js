@@ -1,0 +1,30 @@
+import { create } from 'axios';
+import { serverAddress } from './serverAddress';
+
+const TIMEOUT_MS = 15_000;
+
+export const UNREACHABLE = 'unreachable';
+
+export const ORIGIN = serverAddress()
+  .trim()
+  .replace(/(\/api)?\/*$/, '');
+
+export const client = create({ baseURL: `${ORIGIN}/api`, timeout: TIMEOUT_MS });
+
+export const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+
+/** Calls the API. Gives `{ data }` or `{ error: { status, code, message, fields } }`, and never throws. */
+export async function request(token, config) {
+  try {
+    const { data } = await client({ ...config, headers: bearer(token) });
+    return { data };
+  } catch ({ response }) {
+    return { error: response ? { ...response.data?.error, status: response.status } : { status: UNREACHABLE } };
+  }
+}
+
+/** True when the server turned the request down and said why, so that the same request would fail again. */
+export const isRefusal = (error) => error?.status < 500 && Boolean(error.message);
+
+/** True when the user may no longer see what they asked for. */
+export const isOutOfReach = (error) => isRefusal(error) && [403, 404].includes(error.status);

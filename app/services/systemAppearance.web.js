@@ -1,0 +1,3 @@
+export function setSystemAppearance(choice) {
+  document.documentElement.style.colorScheme = choice === 'system' ? 'light dark' : choice;
+}

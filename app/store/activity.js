@@ -1,0 +1,30 @@
+// How the app is running right now. None of it is stored.
+import { createSlice } from '@reduxjs/toolkit';
+import { stationApi } from '../services/endpoints';
+import { watchConnection, watchForeground } from '../services/deviceEvents';
+import { offlineChanged, restored } from './events';
+
+export const activity = createSlice({
+  name: 'activity',
+  initialState: { ready: false, foreground: true, offline: false },
+  reducers: {
+    foregroundChanged: (state, { payload }) => ({ ...state, foreground: payload }),
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(restored, (state) => ({ ...state, ready: true }))
+      .addCase(offlineChanged, (state, { payload }) => ({ ...state, offline: payload })),
+});
+
+/** Keeps the slice in step with the phone, until the returned function is called. */
+export function followDevice({ dispatch }) {
+  // Losing the network means offline. Only an answer from the server means online again.
+  const stopConnection = watchConnection((connected) =>
+    dispatch(connected ? stationApi.internalActions.onOnline() : offlineChanged(true)),
+  );
+  const stopForeground = watchForeground((foreground) => dispatch(activity.actions.foregroundChanged(foreground)));
+  return () => {
+    stopConnection();
+    stopForeground();
+  };
+}

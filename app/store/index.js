@@ -1,0 +1,36 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { stationApi } from '../services/endpoints';
+import { removeReportFiles } from '../services/reportFile';
+import { activity } from './activity';
+import { device } from './device';
+import { keepOnDisk } from './disk';
+import { sessionEnded } from './events';
+import { lastReplies } from './lastReplies';
+import { session } from './session';
+
+export function createStore() {
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    actionCreator: sessionEnded,
+    effect(_, { dispatch }) {
+      dispatch(stationApi.util.resetApiState());
+      removeReportFiles();
+    },
+  });
+
+  const store = configureStore({
+    reducer: {
+      activity: activity.reducer,
+      device: device.reducer,
+      session: session.reducer,
+      lastReplies: lastReplies.reducer,
+      [stationApi.reducerPath]: stationApi.reducer,
+    },
+    // The development checks walk the whole state on every action, which a large fleet makes too slow.
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).concat(listener.middleware, stationApi.middleware),
+    devTools: false,
+  });
+  keepOnDisk(store);
+  return store;
+}
