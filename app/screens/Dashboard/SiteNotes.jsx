@@ -1,0 +1,67 @@
+// The small print that goes with a site's figures.
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../components/common/Chip';
+import { Icon } from '../../components/common/Icon';
+import { Across } from '../../components/common/Layout';
+import { Text } from '../../components/common/Text';
+import { SEVERITIES, UNCLEARED_FAULT } from '../../constants/vocabulary';
+import { useServerNow } from '../../hooks/useServerNow';
+import { countOf, formatNumber } from '../../utils/figures';
+import { formatClock, formatRecent, wallTime } from '../../utils/times';
+
+const DIRECTIONS = {
+  1: { sign: '+', icon: 'arrow-up-right', tone: 'green' },
+  0: { sign: '', icon: 'arrow-right', tone: 'grey' },
+  [-1]: { sign: '−', icon: 'arrow-down-right', tone: 'amber' },
+};
+
+export function Change({ percent }) {
+  if (percent === null) return null;
+  const { sign, icon, tone } = DIRECTIONS[Math.sign(percent)];
+  return (
+    <Across style={styles.change}>
+      <Icon name={icon} tone={tone} size={14} />
+      <Text type="caption" tone="muted">
+        <Text type="label" tone={tone}>
+          {sign}
+          {formatNumber(Math.abs(percent), 1)}%
+        </Text>{' '}
+        vs last week
+      </Text>
+    </Across>
+  );
+}
+
+export function LocalTime({ utcOffset }) {
+  return <Chip icon="clock" word={`${formatClock(wallTime(useServerNow(), utcOffset))} local time`} />;
+}
+
+function AsOf({ site }) {
+  return (
+    <Chip
+      icon="radio"
+      tone="amber"
+      word={`as of ${formatRecent(site.lastGatewayAt, useServerNow(), site.utcOffset)}`}
+    />
+  );
+}
+
+/** What needs attention at a site, and why its totals may be wrong. */
+export function SiteCaveats({ site, style }) {
+  const { openCritical, faults, gateway, refused, mismatches } = site;
+  if (gateway === 'live' && openCritical + faults + refused + mismatches === 0) return null;
+  return (
+    <Across wrap gap="tight" style={style}>
+      {openCritical > 0 && <Chip {...SEVERITIES.critical} word={countOf(openCritical, 'critical alert')} />}
+      {faults > 0 && <Chip {...UNCLEARED_FAULT} word={`${countOf(faults, 'fault')} not cleared`} />}
+      {gateway === 'silent' && <AsOf site={site} />}
+      {gateway === 'never' && <Chip icon="radio" word="never connected" />}
+      {refused > 0 && <Chip icon="x-circle" tone="amber" word={countOf(refused, 'refused sale')} />}
+      {mismatches > 0 && (
+        <Chip icon="flag" tone="amber" word={countOf(mismatches, 'amount mismatch', 'amount mismatches')} />
+      )}
+    </Across>
+  );
+}
+
+const styles = StyleSheet.create({ change: { columnGap: 2 } });

@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { Across } from '../../components/common/Layout';
+import { Tappable } from '../../components/common/Tappable';
+import { Text } from '../../components/common/Text';
+import { GAP } from '../../constants/layout';
+import { themedStyles } from '../../context/Appearance';
+import { countOf, formatAmount, formatMoney, formatVolume, isSameFigure } from '../../utils/figures';
+import { formatDay } from '../../utils/times';
+import { dotted } from '../../utils/words';
+import { Change, SiteCaveats } from './SiteNotes';
+
+export const SiteRow = memo(function SiteRow({ site, dated, onChoose }) {
+  const styles = useStyles();
+  const { currency, amount, gatewayAmount } = site;
+  return (
+    <Tappable
+      testID="site-row"
+      accessibilityHint="Shows only this site"
+      onPress={() => onChoose(site)}
+      style={styles.row}
+    >
+      <Across wrap style={styles.lead}>
+        <Text type="strong" style={styles.name}>
+          {site.name}
+        </Text>
+        <Text type="strong" style={styles.figure}>
+          {formatVolume(site.volume)}
+        </Text>
+      </Across>
+      <Across wrap style={styles.line}>
+        <Text type="caption" tone="muted">
+          {dotted(
+            dated && formatDay(site.date),
+            countOf(site.sales, 'sale'),
+            `${site.available} of ${site.dispensers} available`,
+          )}
+        </Text>
+        <Text type="label" style={styles.figure}>
+          {formatMoney(amount, currency)}
+        </Text>
+      </Across>
+      <Across wrap style={styles.turned}>
+        {!isSameFigure(amount, gatewayAmount) && (
+          <Text type="caption" tone="muted">
+            charged {formatAmount(gatewayAmount, currency)}
+          </Text>
+        )}
+        <Across style={styles.change}>
+          <Change percent={site.change} />
+        </Across>
+      </Across>
+      <SiteCaveats site={site} style={styles.caveats} />
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  row: { paddingVertical: GAP.medium, borderTopWidth: 1, borderTopColor: palette.hairline },
+  lead: { alignItems: 'flex-start', rowGap: 0, marginBottom: 2 },
+  name: { flexGrow: 1, flexBasis: '55%' },
+  line: { rowGap: 0 },
+  figure: { marginLeft: 'auto' },
+  // Reversed, so that what the pumps charged stays right under the amount when the line wraps.
+  turned: { flexDirection: 'row-reverse', rowGap: 0 },
+  change: { marginRight: 'auto' },
+  caveats: { marginTop: 6 },
+}));

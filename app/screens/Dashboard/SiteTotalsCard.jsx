@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Down } from '../../components/common/Layout';
+import { Text } from '../../components/common/Text';
+import { countOf } from '../../utils/figures';
+import { DayTotals } from './DayTotals';
+import { GradeSplit } from './GradeSplit';
+import { LocalTime, SiteCaveats } from './SiteNotes';
+import { SiteRow } from './SiteRow';
+import { SiteSort } from './SiteSort';
+import { useSteadyOrder } from './useSteadyOrder';
+
+const SHOWN = 5;
+
+function FirstSites({ sites, dated, steady, onChoose }) {
+  const navigation = useNavigation();
+  const ordered = useSteadyOrder(sites, steady);
+  return (
+    <Down gap="tight">
+      <SiteSort />
+      <Down>
+        {ordered.slice(0, SHOWN).map((site) => (
+          <SiteRow key={site.id} site={site} dated={dated} onChoose={onChoose} />
+        ))}
+      </Down>
+      {sites.length > SHOWN && (
+        <Button
+          kind="tinted"
+          title={`Show all ${countOf(sites.length, 'site')}`}
+          onPress={() => navigation.navigate('AllSites')}
+        />
+      )}
+    </Down>
+  );
+}
+
+export const SiteTotalsCard = memo(function SiteTotalsCard({
+  totals,
+  change,
+  sites,
+  grades,
+  pastDay,
+  steady,
+  onChoose,
+}) {
+  const only = sites.length === 1 ? sites[0] : null;
+  return (
+    <Card
+      testID="totals"
+      icon="trending-up"
+      title={pastDay ?? 'Today'}
+      aside={
+        only ? (
+          <LocalTime utcOffset={only.utcOffset} />
+        ) : (
+          <Text type="label" tone="muted">
+            {countOf(sites.length, 'site')}
+          </Text>
+        )
+      }
+    >
+      <DayTotals totals={totals} change={change} site={only} dated={Boolean(pastDay)} />
+      {only ? (
+        <>
+          <SiteCaveats site={only} />
+          <GradeSplit grades={grades} currency={only.currency} volume={only.volume} />
+        </>
+      ) : (
+        <FirstSites sites={sites} dated={Boolean(pastDay)} steady={steady} onChoose={onChoose} />
+      )}
+    </Card>
+  );
+});

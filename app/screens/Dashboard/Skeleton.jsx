@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { Card } from '../../components/common/Card';
+import { Across, Down } from '../../components/common/Layout';
+import { CORNER } from '../../constants/layout';
+import { STATUSES } from '../../constants/vocabulary';
+import { usePalette } from '../../context/Appearance';
+
+function Block({ width = '100%', height = 14, corner = 'panel' }) {
+  return <View style={{ width, height, borderRadius: CORNER[corner], backgroundColor: usePalette().control }} />;
+}
+
+/** The Dashboard's outline, shown until its first reading comes. */
+export function Skeleton() {
+  return (
+    <Down gap="gutter" accessible role="progressbar" aria-label="Loading the Dashboard">
+      <Card>
+        <Across spread>
+          {Object.keys(STATUSES).map((status) => (
+            <Down key={status} fill gap="small" style={{ alignItems: 'center' }}>
+              <Block width={32} height={32} corner="round" />
+              <Block width={28} height={24} />
+              <Block width={44} />
+            </Down>
+          ))}
+        </Across>
+        <Block height={6} />
+        <Block width="45%" />
+      </Card>
+      <Card>
+        <Block width="30%" height={20} />
+        <Block width="55%" height={32} />
+        <Block height={64} />
+        {['50%', '40%', '55%'].map((width) => (
+          <Down key={width} gap="small">
+            <Across spread>
+              <Block width={width} height={18} />
+              <Block width="25%" height={18} />
+            </Across>
+            <Block width="60%" />
+          </Down>
+        ))}
+      </Card>
+    </Down>
+  );
+}

@@ -1,0 +1,87 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../components/common/Card';
+import { TintedIcon } from '../../components/common/Icon';
+import { Across, Down } from '../../components/common/Layout';
+import { Tappable } from '../../components/common/Tappable';
+import { Text } from '../../components/common/Text';
+import { CORNER, GAP } from '../../constants/layout';
+import { STATUSES } from '../../constants/vocabulary';
+import { usePalette } from '../../context/Appearance';
+import { useOpen } from '../../hooks/useOpen';
+import { fleetSize, formatNumber } from '../../utils/figures';
+
+const TILE_WIDTH = 50;
+const MAX_TILE_SCALE = 1.6;
+
+function StatusTile({ status, count, crowded, onPress }) {
+  const { word, icon, tone } = STATUSES[status];
+  const flexBasis = TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TILE_SCALE);
+  return (
+    <Tappable label={`${word}: ${count}`} onPress={onPress} style={[styles.tile, { flexBasis }]}>
+      <TintedIcon name={icon} tone={tone} />
+      <Text type={crowded ? 'section' : 'title'} tone={count ? 'ink' : 'muted'} style={styles.count}>
+        {formatNumber(count)}
+      </Text>
+      <Text type="label" tone="muted" maxFontSizeMultiplier={MAX_TILE_SCALE}>
+        {word}
+      </Text>
+    </Tappable>
+  );
+}
+
+function ShareBar({ counts }) {
+  const palette = usePalette();
+  return (
+    <View aria-hidden style={styles.bar}>
+      {Object.entries(STATUSES)
+        .filter(([status]) => counts[status] > 0)
+        .map(([status, { tone }]) => (
+          <View
+            key={status}
+            testID={`share-${status}`}
+            style={[styles.share, { flexGrow: counts[status], backgroundColor: palette[tone].mark }]}
+          />
+        ))}
+    </View>
+  );
+}
+
+export const StatusCard = memo(function StatusCard({ counts, available, site }) {
+  const open = useOpen();
+  const crowded = Object.values(counts).some((count) => count >= 1000);
+  return (
+    <Card style={styles.snug}>
+      <Across wrap style={styles.tiles}>
+        {Object.keys(STATUSES).map((status) => (
+          <StatusTile
+            key={status}
+            status={status}
+            count={counts[status]}
+            crowded={crowded}
+            onPress={() => open.dispensers({ status, site })}
+          />
+        ))}
+      </Across>
+      <Down gap="small" style={styles.foot}>
+        <ShareBar counts={counts} />
+        <Text tone="muted">
+          <Text type="strong">
+            {formatNumber(available)} of {formatNumber(fleetSize(counts))}
+          </Text>{' '}
+          available
+        </Text>
+      </Down>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  snug: { paddingHorizontal: GAP.tight, paddingBottom: GAP.medium },
+  tiles: { columnGap: 0, rowGap: GAP.small },
+  tile: { flexGrow: 1, alignItems: 'center' },
+  count: { marginTop: GAP.tight },
+  foot: { paddingHorizontal: GAP.medium },
+  bar: { flexDirection: 'row', gap: 2, height: 6 },
+  share: { flexBasis: 0, minWidth: 6, borderRadius: CORNER.round },
+});

@@ -1,0 +1,49 @@
+import { redeemForm } from '../../../inputs/forms';
+import { TextField } from '../../components/common/Field';
+import { Notice } from '../../components/common/Notice';
+import { DetailScreen } from '../../components/common/Screen';
+import { Scroller } from '../../components/common/Scroller';
+import { Submit } from '../../components/common/Submit';
+import { useServerForm } from '../../hooks/useServerForm';
+import { endpoints } from '../../services/endpoints';
+
+export function EnterCode({ navigation, route: { params } }) {
+  const form = useServerForm({
+    schema: redeemForm,
+    values: { email: params.email, code: '', password: '' },
+    endpoint: endpoints.redeemCode,
+    onSaved: (_, { email }) => navigation.reset({ routes: [{ name: 'SignIn', params: { email, passwordSet: true } }] }),
+  });
+  return (
+    <DetailScreen title="Enter your code">
+      <Scroller>
+        {params.asked && (
+          <Notice
+            icon="info"
+            tone="blue"
+            message="If that address has an account, your administrator can now see the request. Ask them for your code."
+          />
+        )}
+        <TextField form={form} name="email" label="Email" kind="email" />
+        <TextField
+          form={form}
+          name="code"
+          label="Code"
+          hint="The invitation or reset code from your administrator."
+          autoCapitalize="characters"
+          autoCorrect={false}
+          autoComplete="one-time-code"
+        />
+        <TextField
+          form={form}
+          name="password"
+          label="New password"
+          hint="At least 8 characters."
+          kind="newPassword"
+          last
+        />
+        <Submit form={form} title="Set password" />
+      </Scroller>
+    </DetailScreen>
+  );
+}
