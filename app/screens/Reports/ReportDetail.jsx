@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button';
+import { Chip } from '../../components/common/Chip';
+import { Across } from '../../components/common/Layout';
+import { Spinner } from '../../components/common/LoadStates';
+import { Notice } from '../../components/common/Notice';
+import { DetailScreen } from '../../components/common/Screen';
+import { LiveScroller } from '../../components/common/Scroller';
+import { Text } from '../../components/common/Text';
+import { useLive } from '../../hooks/useLive';
+import { endpoints } from '../../services/endpoints';
+import { shareReportFile } from '../../services/reportFile';
+import { coverageOf, REPORT_STATES, REPORT_TYPES } from './kinds';
+import { Summary } from './Summary';
+
+const WAITING_REFRESH_MS = 1000;
+
+function DownloadButton({ report }) {
+  const token = useSelector((state) => state.session.token);
+  const [step, setStep] = useState('idle');
+
+  function download() {
+    setStep('busy');
+    shareReportFile(report, token).then(
+      () => setStep('idle'),
+      () => setStep('failed'),
+    );
+  }
+
+  return (
+    <>
+      {step === 'failed' && <Notice message="Couldn’t download the file. Check your connection, then try again." />}
+      <Button title="Download CSV" icon="download" busy={step === 'busy'} onPress={download} />
+    </>
+  );
+}
+
+export function ReportDetail({ route }) {
+  const [waiting, setWaiting] = useState(true);
+  const live = useLive(
+    endpoints.report,
+    { id: route.params.id },
+    { everyMs: waiting ? WAITING_REFRESH_MS : undefined },
+  );
+  if (waiting && ['ready', 'failed'].includes(live.data?.state)) setWaiting(false);
+
+  return (
+    <DetailScreen title={REPORT_TYPES[live.data?.type]?.word ?? 'Report'} live={live}>
+      <LiveScroller live={live}>
+        {(report) => (
+          <>
+            <Across spread wrap>
+              <Text type="medium">{coverageOf(report)}</Text>
+              <Chip {...REPORT_STATES[report.state]} />
+            </Across>
+            {waiting && <Spinner label="Generating the report" />}
+            {report.state === 'failed' && <Notice message="This report failed. Go back and generate it again." />}
+            {report.state === 'ready' && (
+              <>
+                <Summary report={report} />
+                <DownloadButton report={report} />
+              </>
+            )}
+          </>
+        )}
+      </LiveScroller>
+    </DetailScreen>
+  );
+}

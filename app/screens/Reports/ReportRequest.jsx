@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { reportForm } from '../../../inputs/forms';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { DateField } from '../../components/common/DateField';
+import { FieldPair } from '../../components/common/FieldPair';
+import { SiteFilter } from '../../components/common/Filter';
+import { SendFailure } from '../../components/common/Notice';
+import { Pills } from '../../components/common/Pills';
+import { useAction } from '../../hooks/useAction';
+import { ONCE, useLive } from '../../hooks/useLive';
+import { useServerNow } from '../../hooks/useServerNow';
+import { endpoints } from '../../services/endpoints';
+import { dateOf, wallTime } from '../../utils/times';
+import { REPORT_TYPES } from './kinds';
+
+/** Today at the chosen sites. Where they differ it is the phone's date, if any of them shares it. */
+function useSitesToday(site) {
+  const phoneDate = dateOf(wallTime(useServerNow()));
+  const sites = useLive(endpoints.sites, { includeArchived: true }, ONCE).data?.items ?? [];
+  const dates = sites.filter(({ id }) => !site || id === site.id).map(({ date }) => date);
+  return dates.length === 0 || dates.includes(phoneDate) ? phoneDate : dates[0];
+}
+
+export function ReportRequest({ onCreated }) {
+  const [type, setType] = useState('sales_summary');
+  const [site, setSite] = useState(null);
+  const [days, setDays] = useState({});
+  const today = useSitesToday(site);
+  const create = useAction(endpoints.createReport, onCreated);
+
+  const body = { type, siteId: site?.id, from: today, to: today, ...days };
+  const issues = reportForm.safeParse(body).error?.issues ?? [];
+  const dateProps = (name) => ({
+    value: body[name],
+    error: issues.find(({ path }) => path[0] === name)?.message,
+    onChange: (date) => setDays({ ...days, [name]: date }),
+  });
+
+  return (
+    <Card title="New report" aside={<SiteFilter includeArchived value={site} onChange={setSite} />}>
+      <Pills label="Report type" options={REPORT_TYPES} value={type} onChange={setType} />
+      <FieldPair>
+        <DateField label="From" {...dateProps('from')} />
+        <DateField label="To" {...dateProps('to')} />
+      </FieldPair>
+      <SendFailure error={create.error} />
+      <Button
+        title="Generate report"
+        busy={create.busy}
+        disabled={issues.length > 0}
+        onPress={() => create.run(body)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { CardHeading } from '../../components/common/Card';
+import { Chip } from '../../components/common/Chip';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Down } from '../../components/common/Layout';
+import { ListRow } from '../../components/common/ListRow';
+import { Pager } from '../../components/common/Pager';
+import { TabScreen } from '../../components/common/Screen';
+import { LiveList } from '../../components/common/Scroller';
+import { useLive } from '../../hooks/useLive';
+import { endpoints } from '../../services/endpoints';
+import { coverageOf, REPORT_STATES, REPORT_TYPES } from './kinds';
+import { ReportRequest } from './ReportRequest';
+
+export function Reports({ navigation }) {
+  const [page, setPage] = useState(1);
+  const live = useLive(endpoints.reports, { page });
+  const open = ({ id }) => navigation.navigate('ReportDetail', { id });
+
+  return (
+    <TabScreen title="Reports" subtitle="Totals, a chart and a CSV file" live={live}>
+      <LiveList
+        live={live}
+        header={
+          <Down gap="large">
+            <ReportRequest onCreated={open} />
+            <CardHeading title="Past reports" />
+          </Down>
+        }
+        row={(report) => (
+          <ListRow
+            testID="report-row"
+            icon={REPORT_TYPES[report.type].icon}
+            title={REPORT_TYPES[report.type].word}
+            subtitle={coverageOf(report)}
+            aside={<Chip {...REPORT_STATES[report.state]} />}
+            onPress={() => open(report)}
+          />
+        )}
+        empty={<EmptyState icon="file-text" title="No reports yet" advice="Generate one above." />}
+        footer={<Pager page={page} total={live.data?.total} onChange={setPage} />}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,17 @@
+import { formatSpan } from '../../utils/times';
+import { dotted } from '../../utils/words';
+
+export const REPORT_TYPES = {
+  sales_summary: { word: 'Sales summary', icon: 'trending-up' },
+  dispenser_uptime: { word: 'Dispenser uptime', icon: 'activity' },
+  alert_summary: { word: 'Alert summary', icon: 'bell' },
+};
+
+export const REPORT_STATES = {
+  queued: { word: 'Queued', icon: 'clock', tone: 'grey' },
+  running: { word: 'Running', icon: 'loader', tone: 'blue' },
+  ready: { word: 'Ready', icon: 'check', tone: 'green' },
+  failed: { word: 'Failed', icon: 'x', tone: 'red' },
+};
+
+export const coverageOf = ({ siteName, from, to }) => dotted(siteName ?? 'All sites', formatSpan(from, to));

@@ -1,0 +1,62 @@
+import { Card } from '../../components/common/Card';
+import { Facts } from '../../components/common/Facts';
+import { Notice } from '../../components/common/Notice';
+import { DetailScreen } from '../../components/common/Screen';
+import { LiveScroller } from '../../components/common/Scroller';
+import { SALE_FLAGS } from '../../constants/saleFlags';
+import { useLive } from '../../hooks/useLive';
+import { endpoints } from '../../services/endpoints';
+import { formatMoney, formatPrice, formatVolume } from '../../utils/figures';
+import { formatMoment } from '../../utils/times';
+import { gradeName } from '../../utils/words';
+
+const factsOf = (sale) => ({
+  Sale: {
+    Status: sale.status === 'voided' ? 'Voided' : 'Completed',
+    Grade: gradeName(sale.grade),
+    Volume: formatVolume(sale.volume),
+    'Unit price': formatPrice(sale.unitPrice, sale.currency),
+    Amount: formatMoney(sale.amount, sale.currency),
+    'Pump charged': sale.gatewayAmount && formatMoney(sale.gatewayAmount, sale.currency),
+    'Payment method': sale.paymentMethod,
+  },
+  'Time at the site': {
+    Started: sale.localStartedAt && formatMoment(sale.localStartedAt),
+    Ended: formatMoment(sale.localEndedAt),
+    ...(sale.sentEndedAt && { 'End time as sent': sale.sentEndedAt }),
+    'Time zone': sale.timeZone,
+  },
+  Pump: {
+    Site: sale.siteName,
+    Dispenser: sale.dispenserName,
+    Nozzle: sale.nozzleNumber,
+    'Totalizer before': sale.totalizerStart && formatVolume(sale.totalizerStart),
+    'Totalizer after': sale.totalizerEnd && formatVolume(sale.totalizerEnd),
+  },
+  References: { Id: sale.id, 'Gateway’s id': sale.externalId },
+});
+
+export function TransactionDetail({ route }) {
+  const live = useLive(endpoints.transaction, { id: route.params.id });
+  return (
+    <DetailScreen title="Transaction" live={live}>
+      <LiveScroller live={live} tabIndex={0}>
+        {(sale) => (
+          <>
+            {sale.status === 'voided' && (
+              <Notice icon="slash" tone="grey" message="This sale was voided, and is left out of every total." />
+            )}
+            {sale.flags.map((flag) => (
+              <Notice key={flag} {...SALE_FLAGS[flag]} />
+            ))}
+            {Object.entries(factsOf(sale)).map(([title, facts]) => (
+              <Card key={title} title={title}>
+                <Facts of={facts} />
+              </Card>
+            ))}
+          </>
+        )}
+      </LiveScroller>
+    </DetailScreen>
+  );
+}
