@@ -1,0 +1,70 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StatusBar } from 'expo-status-bar';
+import { useSelector } from 'react-redux';
+import { usePalette } from '../context/Appearance';
+import { useReducedMotion } from '../context/Motion';
+import { Alerts } from '../screens/Alerts';
+import { AuditLog } from '../screens/AuditLog';
+import { AllSites } from '../screens/Dashboard/AllSites';
+import { DispenserDetail } from '../screens/DispenserDetail';
+import { DispenserEditor } from '../screens/DispenserEditor';
+import { ReportDetail } from '../screens/Reports/ReportDetail';
+import { Settings } from '../screens/Settings';
+import { OwnPassword } from '../screens/Settings/OwnPassword';
+import { SignIn } from '../screens/SignIn';
+import { EnterCode } from '../screens/SignIn/EnterCode';
+import { ForgotPassword } from '../screens/SignIn/ForgotPassword';
+import { SitesAdmin } from '../screens/SitesAdmin';
+import { RefusedSales } from '../screens/SitesAdmin/RefusedSales';
+import { SiteDetail } from '../screens/SitesAdmin/SiteDetail';
+import { SiteEditor } from '../screens/SitesAdmin/SiteEditor';
+import { TransactionDetail } from '../screens/TransactionDetail';
+import { UsersAdmin } from '../screens/UsersAdmin';
+import { UserEditor } from '../screens/UsersAdmin/UserEditor';
+import { Tabs } from './Tabs';
+
+const operator = { Tabs, AllSites, DispenserDetail, TransactionDetail, Alerts, ReportDetail, Settings, OwnPassword };
+const SCREENS_BY_ROLE = {
+  nobody: { SignIn, ForgotPassword, EnterCode },
+  operator,
+  admin: {
+    ...operator,
+    SitesAdmin,
+    SiteDetail,
+    SiteEditor,
+    RefusedSales,
+    DispenserEditor,
+    UsersAdmin,
+    UserEditor,
+    AuditLog,
+  },
+};
+
+const WINDOW_TITLE = { formatter: () => 'Fuel Pump Monitoring' };
+const recordId = ({ params }) => params?.id;
+
+const { Navigator, Screen } = createStackNavigator();
+
+export function Screens() {
+  const palette = usePalette();
+  const reducedMotion = useReducedMotion();
+  const role = useSelector((state) => state.session.user?.role ?? 'nobody');
+  const dark = palette.scheme === 'dark';
+
+  return (
+    <NavigationContainer
+      documentTitle={WINDOW_TITLE}
+      theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: palette.page } }}
+    >
+      <StatusBar style={dark ? 'light' : 'dark'} />
+      <Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(reducedMotion && { animation: 'none' }) }}
+      >
+        {Object.entries(SCREENS_BY_ROLE[role]).map(([name, component]) => (
+          <Screen key={name} name={name} component={component} getId={recordId} />
+        ))}
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListRow } from '../../components/common/ListRow';
+import { PagedScreen } from '../../components/common/PagedScreen';
+import { Text } from '../../components/common/Text';
+import { endpoints } from '../../services/endpoints';
+import { formatMoment, wallTime } from '../../utils/times';
+import { dotted } from '../../utils/words';
+
+export function AuditLog() {
+  return (
+    <PagedScreen
+      title="Audit Log"
+      endpoint={endpoints.audit}
+      row={({ summary, userEmail, at, reason }) => (
+        <ListRow
+          testID="audit-row"
+          icon={userEmail ? 'user' : 'radio'}
+          title={summary}
+          subtitle={dotted(userEmail ?? 'The site', formatMoment(wallTime(at)))}
+        >
+          {reason ? <Text type="caption">Reason: {reason}</Text> : null}
+        </ListRow>
+      )}
+      empty={
+        <EmptyState
+          icon="book-open"
+          title="Nothing yet"
+          advice="Locks, unlocks, edits and reports are recorded here."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useFieldArray } from 'react-hook-form';
+import { MAX_NOZZLES } from '../../../inputs/forms';
+import { Button } from '../../components/common/Button';
+import { Card, CardHeading } from '../../components/common/Card';
+import { TextField } from '../../components/common/Field';
+import { FieldPair } from '../../components/common/FieldPair';
+
+export const blankNozzle = (number) => ({ number, grade: '', unitPrice: '' });
+
+export function NozzleFields({ form, currency }) {
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'nozzles' });
+
+  function add() {
+    const taken = form.getValues('nozzles').map(({ number }) => Number(number));
+    let number = 1;
+    while (taken.includes(number)) number += 1;
+    append(blankNozzle(number), { focusName: `nozzles.${fields.length}.grade` });
+  }
+
+  return (
+    <>
+      <CardHeading title="Nozzles" />
+      {fields.map(({ id }, index) => (
+        <Card key={id} testID="nozzle">
+          <TextField form={form} name={`nozzles.${index}.grade`} label="Grade" />
+          <FieldPair>
+            <TextField form={form} name={`nozzles.${index}.number`} label="Nozzle number" inputMode="numeric" />
+            <TextField
+              form={form}
+              name={`nozzles.${index}.unitPrice`}
+              label={`Price (${currency}/L)`}
+              inputMode="decimal"
+            />
+          </FieldPair>
+          <Button kind="link" tone="red" icon="minus-circle" title="Remove nozzle" onPress={() => remove(index)} />
+        </Card>
+      ))}
+      {fields.length < MAX_NOZZLES && <Button kind="tinted" icon="plus" title="Add nozzle" onPress={add} />}
+    </>
+  );
+}

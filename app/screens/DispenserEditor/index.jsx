@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { dispenserForm } from '../../../inputs/forms';
+import { ConfirmButton } from '../../components/common/ConfirmButton';
+import { TextField } from '../../components/common/Field';
+import { FormScreen } from '../../components/common/FormScreen';
+import { FreshRecord } from '../../components/common/FreshRecord';
+import { useServerForm } from '../../hooks/useServerForm';
+import { endpoints } from '../../services/endpoints';
+import { blankNozzle, NozzleFields } from './NozzleFields';
+import { PositionFields } from './PositionFields';
+
+const NEW_DISPENSER = { name: '', pumpNumber: '', lat: null, lng: null, nozzles: [blankNozzle(1)] };
+
+function DispenserForm({ title, site, dispenser: { id, name, pumpNumber, lat, lng, nozzles } }) {
+  const [deleted, setDeleted] = useState(false);
+  const form = useServerForm({
+    schema: dispenserForm,
+    values: { siteId: site.id, name, pumpNumber, lat, lng, nozzles },
+    endpoint: endpoints.saveDispenser,
+    id,
+  });
+
+  const remove = id && (
+    <ConfirmButton
+      title="Delete dispenser"
+      icon="trash-2"
+      tone="red"
+      warning={`${name} will be removed from ${site.name} for good.`}
+      endpoint={endpoints.deleteDispenser}
+      body={{ id }}
+      onDone={() => setDeleted(true)}
+    />
+  );
+
+  return (
+    <FormScreen title={title} form={form} footer={remove} gone={deleted}>
+      <TextField form={form} name="name" label="Name" />
+      <TextField
+        form={form}
+        name="pumpNumber"
+        label="Pump number"
+        hint={`The number that the gateway at ${site.name} sends, from 1 to 99.`}
+        inputMode="numeric"
+      />
+      <NozzleFields form={form} currency={site.currency} />
+      <PositionFields form={form} site={site} />
+    </FormScreen>
+  );
+}
+
+export function DispenserEditor({ route }) {
+  const { id, site } = route.params;
+  if (!id) return <DispenserForm title="New dispenser" site={site} dispenser={NEW_DISPENSER} />;
+  return (
+    <FreshRecord title="Edit dispenser" endpoint={endpoints.dispenser} args={{ id }}>
+      {(dispenser) => <DispenserForm title="Edit dispenser" site={site} dispenser={dispenser} />}
+    </FreshRecord>
+  );
+}

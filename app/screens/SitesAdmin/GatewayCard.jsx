@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Age } from '../../components/common/Age';
+import { Card } from '../../components/common/Card';
+import { ConfirmButton } from '../../components/common/ConfirmButton';
+import { Facts } from '../../components/common/Facts';
+import { ListRow } from '../../components/common/ListRow';
+import { Secret } from '../../components/common/Secret';
+import { endpoints } from '../../services/endpoints';
+
+const ISSUE = { title: 'Issue gateway key' };
+const REPLACE = {
+  title: 'Replace gateway key',
+  tone: 'amber',
+  warning: 'The present key stops working at once. The site will be offline until its gateway has the new one.',
+};
+
+export function GatewayCard({ site: { id, hasGatewayKey, lastGatewayAt } }) {
+  const navigation = useNavigation();
+  const [issued, setIssued] = useState(null);
+  return (
+    <Card title="Gateway">
+      <Facts of={{ 'Last called': lastGatewayAt ? <Age time={lastGatewayAt} /> : 'Never' }} />
+      {issued && <Secret label="Gateway key" value={issued.key} advice="Put it in the site’s gateway now." />}
+      <ConfirmButton
+        {...(hasGatewayKey || issued ? REPLACE : ISSUE)}
+        icon="key"
+        endpoint={endpoints.issueGatewayKey}
+        body={{ id }}
+        onDone={setIssued}
+      />
+      <ListRow
+        icon="x-circle"
+        tone="amber"
+        title="Refused sales"
+        subtitle="Sales left out of the totals, and why"
+        onPress={() => navigation.navigate('RefusedSales', { id })}
+      />
+    </Card>
+  );
+}

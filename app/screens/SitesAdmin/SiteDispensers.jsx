@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/common/Button';
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
+import { Missing } from '../../components/common/LoadStates';
+import { useLive } from '../../hooks/useLive';
+import { endpoints } from '../../services/endpoints';
+
+export function SiteDispensers({ site }) {
+  const navigation = useNavigation();
+  const live = useLive(endpoints.dispensers, { siteId: site.id });
+  const edit = (id) => navigation.navigate('DispenserEditor', { id, site });
+  if (!live.data) return <Missing live={live} />;
+
+  return (
+    <ListCard
+      title="Dispensers"
+      empty="No dispensers yet."
+      footer={<Button icon="plus" title="Add dispenser" onPress={() => edit(undefined)} />}
+    >
+      {live.data.items.map(({ id, name, pumpNumber }) => (
+        <ListRow key={id} icon="droplet" title={name} subtitle={`Pump number ${pumpNumber}`} onPress={() => edit(id)} />
+      ))}
+    </ListCard>
+  );
+}

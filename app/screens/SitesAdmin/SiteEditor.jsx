@@ -1,0 +1,47 @@
+import { siteForm } from '../../../inputs/forms';
+import { ChoiceField } from '../../components/common/ChoiceField';
+import { CoordinateFields } from '../../components/common/CoordinateFields';
+import { TextField } from '../../components/common/Field';
+import { FormScreen } from '../../components/common/FormScreen';
+import { ONCE, useLive } from '../../hooks/useLive';
+import { useServerForm } from '../../hooks/useServerForm';
+import { endpoints } from '../../services/endpoints';
+
+const NEW_SITE = { name: '', timeZone: '', currency: '', lat: null, lng: null };
+
+const zoneOption = (zone) => ({ id: zone, name: zone.replaceAll('_', ' ') });
+const currencyOption = ({ code, name }) => ({ id: code, name: code, detail: name });
+
+export function SiteEditor({ route }) {
+  const { id, name, timeZone, currency, lat, lng } = route.params.site ?? NEW_SITE;
+  const choices = useLive(endpoints.siteOptions, {}, ONCE);
+  const form = useServerForm({
+    schema: siteForm,
+    values: { name, timeZone, currency, lat, lng },
+    endpoint: endpoints.saveSite,
+    id,
+  });
+
+  return (
+    <FormScreen title={id ? 'Edit site' : 'New site'} form={form}>
+      <TextField form={form} name="name" label="Name" />
+      <ChoiceField
+        form={form}
+        name="timeZone"
+        label="Time zone"
+        hint="It decides when the site’s day begins."
+        live={choices}
+        options={choices.data?.timeZones.map(zoneOption)}
+      />
+      <ChoiceField
+        form={form}
+        name="currency"
+        label="Currency"
+        hint="It can’t change once the site has sales."
+        live={choices}
+        options={choices.data?.currencies.map(currencyOption)}
+      />
+      <CoordinateFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useController, useWatch } from 'react-hook-form';
+import { userForm } from '../../../inputs/forms';
+import { ChoiceField } from '../../components/common/ChoiceField';
+import { PillsField, TextField } from '../../components/common/Field';
+import { siteOption } from '../../components/common/Filter';
+import { FormScreen } from '../../components/common/FormScreen';
+import { FreshRecord } from '../../components/common/FreshRecord';
+import { SwitchRow } from '../../components/common/SwitchRow';
+import { ROLES } from '../../constants/vocabulary';
+import { ONCE, useLive } from '../../hooks/useLive';
+import { useServerForm } from '../../hooks/useServerForm';
+import { endpoints } from '../../services/endpoints';
+import { AccessCard, Code } from './AccessCard';
+
+const NEW_USER = { email: '', role: 'operator', siteIds: [], canControl: false };
+
+function OperatorFields({ form }) {
+  const sites = useLive(endpoints.sites, { includeArchived: true }, ONCE);
+  const { field: canControl } = useController({ control: form.control, name: 'canControl' });
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="siteIds"
+        label="Sites"
+        hint="An operator needs at least one site to sign in."
+        live={sites}
+        options={sites.data?.items.map(siteOption)}
+      />
+      <SwitchRow
+        label="Can lock and unlock"
+        hint="Dispensers at their own sites only."
+        value={canControl.value}
+        onValueChange={canControl.onChange}
+      />
+    </>
+  );
+}
+
+function UserForm({ title, user }) {
+  const { id, email, role, siteIds, canControl } = user;
+  const form = useServerForm({
+    schema: userForm,
+    values: { email, role, siteIds, canControl },
+    endpoint: endpoints.saveUser,
+    id,
+  });
+  const isOperator = useWatch({ control: form.control, name: 'role' }) === 'operator';
+  const invitation = !id && form.saved && (
+    <Code label="Invitation code" issued={form.saved.data} email={form.saved.data.user.email} />
+  );
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      action={id ? 'Save' : 'Invite'}
+      result={invitation}
+      footer={id && <AccessCard user={user} />}
+    >
+      <TextField form={form} name="email" label="Email" kind="email" autoComplete="off" />
+      <PillsField form={form} name="role" label="Role" options={ROLES} />
+      {isOperator && <OperatorFields form={form} />}
+    </FormScreen>
+  );
+}
+
+export function UserEditor({ route }) {
+  const { id } = route.params;
+  if (!id) return <UserForm title="Invite user" user={NEW_USER} />;
+  return (
+    <FreshRecord title="Edit user" endpoint={endpoints.users} args={{}}>
+      {({ items }) => <UserForm title="Edit user" user={items.find((user) => user.id === id)} />}
+    </FreshRecord>
+  );
+}
