@@ -1,0 +1,31 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT, run } from './run.js';
+
+const SOURCES = /^(app|assets|inputs|index\.js|app\.json|(app|babel|metro)\.config\.js|package-lock\.json)$/;
+const STAMP = join(ROOT, 'dist/.sources');
+
+function filesUnder(path) {
+  if (!statSync(join(ROOT, path)).isDirectory()) return [path];
+  return readdirSync(join(ROOT, path)).flatMap((name) => filesUnder(join(path, name)));
+}
+
+function digestOfSources() {
+  const hash = createHash('sha256');
+  const sources = readdirSync(ROOT).filter((name) => SOURCES.test(name));
+  for (const file of sources.flatMap(filesUnder).sort()) hash.update(file).update(readFileSync(join(ROOT, file)));
+  return hash.digest('hex');
+}
+
+/** Builds the app for browsers into dist/, unless it was already built from these sources. */
+export async function buildForBrowsers() {
+  const digest = digestOfSources();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
+  await run('Building the app for browsers', ['expo', 'export', '--platform', 'web', '--output-dir', 'dist'], {
+    // This build calls the server that serves it, whatever address the phone builds are given.
+    env: { NODE_ENV: 'production', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
+    stdout: process.stderr,
+  });
+  writeFileSync(STAMP, digest);
+}
