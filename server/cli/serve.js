@@ -1,0 +1,22 @@
+import { pino } from 'pino';
+import { startServer } from '../start.js';
+import { askedToStop, webDir } from './lifecycle.js';
+import { readSettings } from './settings.js';
+
+export default async function serve() {
+  const { network, storage, admin, logLevel } = readSettings();
+  const server = await startServer({ ...network, ...storage, admin, webDir, logger: pino({ level: logLevel }) });
+  const stop = askedToStop();
+
+  if (server.createdAdmin) {
+    const { email, password } = server.createdAdmin;
+    console.log(`First administrator: ${email}`);
+    console.log(admin.password ? 'Password: as set in ADMIN_PASSWORD' : `Password, shown only this once: ${password}`);
+  }
+  console.log(`Data is kept in ${storage.dataDir ?? 'PostgreSQL'}`);
+  if (!webDir) console.log('Serving the API only. `npm start` also builds and serves the app.');
+  console.log(`Fuel Pump Monitoring is running at ${server.url}`);
+
+  await stop;
+  await server.close();
+}
