@@ -38,6 +38,10 @@ class Client extends PostgresClient {
     }
   }
 
+  asArrays(query) {
+    return query.options({ rowMode: 'array' });
+  }
+
   inList(column, values) {
     return this.raw('?? = any(?)', [column, values]);
   }

@@ -37,14 +37,25 @@ class Client extends BetterSqliteClient {
     return new Transaction(this, ...settings);
   }
 
+  queryCompiler(builder, bindings) {
+    // SQLite plans a statement afresh on every run if its LIMIT is a bound value.
+    if (builder._single.limit) builder.limit(builder._single.limit, { skipBinding: true });
+    return super.queryCompiler(builder, bindings);
+  }
+
   async _query(connection, query) {
+    // On a full disk SQLite rolls back by itself, and a second ROLLBACK's error would hide the first.
+    if (query.sql === 'ROLLBACK' && !connection.inTransaction) return query;
     try {
       if (!query.options?.run) return await super._query(connection, query);
-      query.options.run(connection.prepare(query.sql));
-      return query;
+      return Object.assign(query, { response: query.options.run(connection.prepare(query.sql), query.bindings) });
     } catch (error) {
       throw Object.assign(error, { outage: OUTAGE.test(error.code) });
     }
+  }
+
+  asArrays(query) {
+    return query.options({ run: (statement, bindings) => statement.raw().all(bindings) });
   }
 
   inList(column, values) {

@@ -1,4 +1,4 @@
-import { inList } from '../database/sql.js';
+import { asArrays, inList } from '../database/sql.js';
 import { addDays, localClock } from '../rules/time.js';
 import { countOpenAlerts, newestAlerts } from './alerts.js';
 import { within } from './scope.js';
@@ -13,17 +13,35 @@ async function clocksWithin(db, scope, now) {
 }
 
 /** The sites where it is now `date`, each with its status counts, that day's totals and those of a week before. */
-function sitesOn(db, scope, date, timeZones, now) {
+async function sitesOn(db, scope, date, timeZones, now) {
   const dayOf = (alias, day) => (join) => join.on(`${alias}.siteId`, 'sites.id').onVal(`${alias}.date`, day);
-  const counts = db('dispensers').select(packedCountsAt(db, now)).where('dispensers.siteId', db.ref('sites.id'));
-  return db('sites')
+  const packed = db('dispensers').select(packedCountsAt(db, now)).where('dispensers.siteId', db.ref('sites.id'));
+  const query = db('sites')
     .leftJoin('site_days as today', dayOf('today', date))
     .leftJoin('site_days as earlier', dayOf('earlier', addDays(date, -7)))
-    .select('id', 'name', 'currency', 'timeZone', 'lastGatewayAt', counts.as('counts'))
+    .select('id', 'name', 'currency', 'timeZone', 'lastGatewayAt', packed.as('counts'))
     .select('today.sales', 'today.amount', 'today.gatewayAmount', 'today.mismatches', 'today.refused', 'today.hours')
     .select(db.raw('case when earlier.sales > 0 then earlier.hours end as "lastWeekHours"'))
     .modify(within, scope)
     .where(inList(db, 'timeZone', timeZones));
+  return (await asArrays(query)).map(([id, name, currency, timeZone, lastGatewayAt, counts, ...totals]) => {
+    const [sales, amount, gatewayAmount, mismatches, refused, hours, lastWeekHours] = totals;
+    return {
+      id,
+      name,
+      currency,
+      timeZone,
+      lastGatewayAt,
+      counts,
+      sales,
+      amount,
+      gatewayAmount,
+      mismatches,
+      refused,
+      hours,
+      lastWeekHours,
+    };
+  });
 }
 
 const criticalBySite = (db, scope, now) =>

@@ -1,0 +1,67 @@
+import { START } from '../support/events.js';
+import { ADMIN, NOZZLES, PASSWORD, testServer } from '../support/server.js';
+
+const logged = [];
+const note = (...entry) => logged.push(entry);
+const server = testServer({ logger: { error: note, warn: note, debug: note } });
+
+test('each edit is told in words, newest first, and one that changes nothing is left out', async () => {
+  const site = await server.addSite();
+  const path = `/dispensers/${site.pumpIds[1]}`;
+  await site.edit({ name: 'Quay', currency: 'EUR' });
+  await server.admin.patch(path, { name: 'Pump 1', nozzles: NOZZLES.toReversed() });
+  await server.admin.patch(path, { nozzles: [{ ...NOZZLES[0], unitPrice: 2 }] });
+  await server.admin.post(`${path}/commands`, { type: 'unlock' });
+  await server.admin.call(`DELETE ${path}`);
+  const user = await server.addUser([site], { email: 'operator@example.com' });
+  await server.admin.patch(`/users/${user.id}`, { disabled: true, canControl: true });
+  await server.report({ siteId: site.id });
+  await site.edit({ archived: true });
+
+  const { items } = await server.admin.get('/audit');
+  expect(items[0]).toMatchObject({ userId: server.admin.id, userEmail: ADMIN.email, targetId: site.id, at: START });
+  expect(items.map(({ summary }) => summary)).toEqual([
+    'Archived site Quay',
+    'Generated a sales summary for Quay, 2026-06-10 to 2026-06-10',
+    'Disabled operator@example.com: control permission from off to on',
+    'Set a new password for operator@example.com',
+    'Invited operator@example.com as an operator',
+    'Deleted Pump 1 at Quay',
+    'Asked to unlock Pump 1 at Quay',
+    'Changed Pump 1 at Quay: nozzles from 1 Diesel at 1.850, 2 Unleaded at 1.950 to 1 Diesel at 2.000',
+    'Changed site Harbour Road: name from Harbour Road to Quay',
+    'Added Pump 1 at Harbour Road',
+    'Issued a gateway key for Harbour Road',
+    'Created site Harbour Road',
+  ]);
+  expect(await server.admin.get('/audit', { page: 2 })).toEqual({ items: [], total: 12 });
+});
+
+async function withoutAuditTable(action) {
+  await server.db.schema.renameTable('audit_events', 'set_aside');
+  return action().finally(() => server.db.schema.renameTable('set_aside', 'audit_events'));
+}
+
+test('a change whose event cannot be stored does not happen', async () => {
+  const site = await server.addSite();
+  expect(await withoutAuditTable(() => server.admin.status(`PATCH /sites/${site.id}`, { name: 'Unrecorded' }))).toBe(
+    500,
+  );
+  expect((await site.row()).name).toBe('Harbour Road');
+});
+
+test('no password, key, code or token is stored or logged, even when a request fails', async () => {
+  const site = await server.addSite();
+  const user = await server.addUser([site]);
+  const { code } = await server.admin.post(`/users/${user.id}/code`);
+  await withoutAuditTable(() =>
+    server.nobody.call('POST /auth/redeem', { email: user.email, code, password: PASSWORD }),
+  );
+
+  const tables = await Promise.all(['users', 'sites', 'sessions', 'audit_events'].map((table) => server.db(table)));
+  for (const secret of [ADMIN.password, PASSWORD, site.gateway.token, user.token, code, code.replaceAll('-', '')]) {
+    expect(JSON.stringify([tables, logged])).not.toContain(secret);
+  }
+  expect(JSON.stringify(logged)).toContain('/api/auth/redeem');
+  expect(JSON.stringify([tables[3], logged])).not.toMatch(/\$2b\$|[0-9a-f]{64}/);
+});

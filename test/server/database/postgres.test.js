@@ -1,0 +1,111 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+import { startServer } from '../../../server/start.js';
+import { clientOf, expectHeld, inParallel, promptly, refusalOf } from '../support/client.js';
+import { onPostgres, scratchDatabase } from '../support/database.js';
+import { alert, sale } from '../support/events.js';
+import { testServer } from '../support/server.js';
+
+/** A loopback relay to the test database that can be cut and restored. */
+async function relayTo(databaseUrl) {
+  const url = new URL(databaseUrl);
+  const target = { host: url.hostname, port: url.port || 5432 };
+  const sockets = new Set();
+  let open = true;
+  const relay = createServer((socket) => {
+    sockets.add(socket);
+    if (open) pipeline(socket, connect(target), socket, () => sockets.delete(socket));
+    else socket.destroy();
+  });
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
+  url.host = `127.0.0.1:${relay.address().port}`;
+  return {
+    databaseUrl: url.href,
+    restore: () => (open = true),
+    cut() {
+      open = false;
+      for (const socket of sockets) socket.destroy();
+    },
+  };
+}
+
+(onPostgres ? describe : describe.skip)('two servers on one PostgreSQL', () => {
+  const server = testServer();
+  let relay;
+  let second;
+  let site;
+  const atSecond = ({ token }) => clientOf(second, token);
+  const unlock = (user) => user.status(`POST /dispensers/${site.pumpIds[1]}/commands`, { type: 'unlock' });
+
+  beforeAll(async () => {
+    relay = await relayTo(server.settings.databaseUrl);
+    second = await startServer({ ...server.settings, databaseUrl: relay.databaseUrl });
+  });
+  beforeEach(async () => {
+    site = await server.addSite();
+  });
+  afterAll(() => second.close());
+
+  test('start together on an empty database, and make one administrator', async () => {
+    const database = await scratchDatabase();
+    const started = await inParallel(3, () => startServer(database.location));
+    await Promise.all(started.map(({ close }) => close()));
+    await database.remove();
+    expect(started.filter(({ createdAdmin }) => createdAdmin)).toHaveLength(1);
+  });
+
+  test('store a sale sent to both once, and keep one command pending', async () => {
+    const events = Array.from({ length: 50 }, () => sale());
+    await Promise.all(
+      [site.gateway, atSecond(site.gateway)].map((gateway) => gateway.post('/gateway/events', { events })),
+    );
+    expect((await site.row()).sales).toBe(50);
+    expect((await Promise.all([server.admin, atSecond(server.admin)].map(unlock))).sort()).toEqual([201, 409]);
+  });
+
+  test('run each report once', async () => {
+    const reports = await inParallel(8, (index) =>
+      server.report({}, index % 2 ? server.admin : atSecond(server.admin)),
+    );
+    expect(reports.map(({ state }) => state)).toEqual(Array(8).fill('ready'));
+    expect(await server.db('reports').pluck('attempt')).toEqual(Array(8).fill(1));
+  });
+
+  async function expectPollsWoken() {
+    const { cursor } = await server.admin.get('/alerts/feed');
+    const commands = atSecond(site.gateway).get('/gateway/commands', { wait: 30 });
+    const alerts = atSecond(server.admin).get('/alerts/feed', { after: cursor, wait: 30 });
+    await expectHeld(Promise.race([commands, alerts]));
+    await unlock(server.admin);
+    expect((await promptly(commands)).items).toHaveLength(1);
+    await site.send(alert());
+    expect((await promptly(alerts)).items).toHaveLength(1);
+  }
+
+  test("wake each other's held polls", expectPollsWoken);
+
+  test('answer 503 while cut off, even in mid-batch, and then recover by themselves', async () => {
+    const post = () =>
+      atSecond(site.gateway).call('POST /gateway/events', { events: [sale({ externalId: 'cut off' })] });
+    const blocker = await server.db.transaction();
+    await blocker('counters').forUpdate();
+    const interrupted = post();
+    await expectHeld(interrupted);
+    relay.cut();
+    await blocker.commit();
+    for (const reply of [
+      interrupted,
+      post(),
+      atSecond(server.admin).call('GET /dashboard'),
+      atSecond({}).call('GET /health'),
+    ]) {
+      expect(await refusalOf(reply)).toMatchObject({ status: 503, code: 'unavailable' });
+    }
+    expect((await site.row()).sales).toBe(0);
+
+    relay.restore();
+    expect((await post()).body).toEqual({ results: [{ status: 'accepted' }] });
+    await expectPollsWoken();
+  });
+});
