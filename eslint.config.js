@@ -9,7 +9,12 @@ const colourLiteral = {
 export default [
   { ignores: ['dist/', 'build/', 'data/', '.expo/'] },
   ...expo,
-  { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }] } },
+  {
+    rules: {
+      'import/named': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
   { ignores: ['app/**', 'inputs/**'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['app/**'], ignores: ['app/constants/**'], rules: { 'no-restricted-syntax': ['error', colourLiteral] } },

@@ -1,11 +1,12 @@
 import { useSelector } from 'react-redux';
 import { endpoints } from '../services/endpoints';
+import { selectWatching } from '../store/activity';
 
 /** Reads the user's role and permissions again when the caller opens, and each time the app returns to the front. */
 export function useAccountRefresh() {
-  const foreground = useSelector((state) => state.activity.foreground);
+  const watching = useSelector(selectWatching);
   endpoints.me.useQuerySubscription(undefined, {
-    skip: !foreground,
+    skip: !watching,
     refetchOnMountOrArgChange: true,
     refetchOnReconnect: true,
   });

@@ -3,6 +3,7 @@ import { useSelector, useStore } from 'react-redux';
 import { stationApi } from '../services/endpoints';
 import { notifier } from '../services/notifier';
 import { PushChannel } from '../services/PushChannel';
+import { selectWatching } from '../store/activity';
 import { feedAdvanced } from '../store/session';
 import { notificationFor } from '../utils/alertNotification';
 import { useOpen } from './useOpen';
@@ -11,8 +12,7 @@ import { useOpen } from './useOpen';
 export function useAlertNotifications() {
   const store = useStore();
   const open = useOpen();
-  const token = useSelector((state) => state.session.token);
-  const foreground = useSelector((state) => state.activity.foreground);
+  const watching = useSelector(selectWatching);
 
   useEffect(() => {
     notifier.askPermission();
@@ -24,9 +24,9 @@ export function useAlertNotifications() {
   );
 
   useEffect(() => {
-    if (!token || !foreground) return undefined;
+    if (!watching) return undefined;
     const { device, session } = store.getState();
-    const channel = new PushChannel(token);
+    const channel = new PushChannel(session.token);
     const listening = new AbortController();
 
     channel.register(device.installId);
@@ -41,5 +41,5 @@ export function useAlertNotifications() {
       signal: listening.signal,
     });
     return () => listening.abort();
-  }, [store, token, foreground]);
+  }, [store, watching]);
 }

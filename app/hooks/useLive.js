@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { isOutOfReach } from '../services/http';
+import { selectWatching } from '../store/activity';
 import { selectLastReply } from '../store/lastReplies';
 
 export const REFRESH_MS = 5000;
@@ -13,9 +14,9 @@ export const ONCE = { everyMs: 0 };
  * and the app in the foreground. `data` is always for these `args`: the fresh reply, else the last one on the phone.
  */
 export function useLive(endpoint, args, { everyMs = REFRESH_MS } = {}) {
-  const foreground = useSelector((state) => state.activity.foreground);
+  const watching = useSelector(selectWatching);
   const offline = useSelector((state) => state.activity.offline);
-  const inView = useIsFocused() && foreground;
+  const inView = useIsFocused() && watching;
 
   const { refetch } = endpoint.useQuerySubscription(args, {
     skip: !inView,

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { useSelector } from 'react-redux';
 import { usePalette } from '../context/Appearance';
 import { useReducedMotion } from '../context/Motion';
@@ -43,6 +45,9 @@ const SCREENS_BY_ROLE = {
 
 const WINDOW_TITLE = { formatter: () => 'Fuel Pump Monitoring' };
 const recordId = ({ params }) => params?.id;
+
+// Already so on a phone. In a browser it takes the hidden tabs out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
 
 const { Navigator, Screen } = createStackNavigator();
 

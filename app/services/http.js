@@ -9,7 +9,13 @@ export const ORIGIN = serverAddress()
   .trim()
   .replace(/(\/api)?\/*$/, '');
 
-export const client = create({ baseURL: `${ORIGIN}/api`, timeout: TIMEOUT_MS });
+export const client = create({
+  baseURL: `${ORIGIN}/api`,
+  timeout: TIMEOUT_MS,
+  // A Wi-Fi login page that answers 200 is a failure, not data to show and cache.
+  responseType: 'json',
+  transitional: { silentJSONParsing: false },
+});
 
 export const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 

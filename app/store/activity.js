@@ -28,3 +28,6 @@ export function followDevice({ dispatch }) {
     stopForeground();
   };
 }
+
+/** True while someone is signed in and looking. At any other time the app asks the server nothing. */
+export const selectWatching = (state) => state.activity.foreground && Boolean(state.session.token);

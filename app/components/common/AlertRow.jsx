@@ -19,9 +19,7 @@ export const AlertRow = memo(function AlertRow({ alert, onOpen, onAcknowledge })
       subtitle={dotted(alert.dispenserName, alert.siteName)}
       onPress={onOpen && (() => onOpen(alert.dispenserId))}
       control={
-        alert.state === 'open' && (
-          <RoundButton icon="check" tone="green" label={label} onPress={() => onAcknowledge(alert)} />
-        )
+        alert.state === 'open' && <RoundButton icon="check" label={label} onPress={() => onAcknowledge(alert)} />
       }
     >
       <Text type="caption" tone="muted">

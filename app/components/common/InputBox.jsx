@@ -57,7 +57,7 @@ export function PickerBox({ label, value, placeholder, icon = 'chevron-down', in
     <Tappable
       label={`${label}: ${value || placeholder}`}
       onPress={onPress}
-      style={[styles.box, invalid && styles.invalid]}
+      style={[styles.box, styles.picker, invalid && styles.invalid]}
     >
       <Across spread>
         <Text type="input" tone={value ? 'ink' : 'muted'}>
@@ -78,6 +78,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.panel,
   },
+  picker: { paddingVertical: GAP.small },
   focused: { borderColor: palette.green.text },
   invalid: { borderColor: palette.red.text },
   typed: {

@@ -1,23 +1,29 @@
 import { StyleSheet, Switch } from 'react-native';
-import { TOUCH_SIZE } from '../../constants/layout';
 import { usePalette } from '../../context/Appearance';
 import { TintedIcon } from './Icon';
-import { Across, Down } from './Layout';
+import { Across } from './Layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 export function SwitchRow({ icon, tone, label, hint, ...props }) {
   const palette = usePalette();
   return (
-    <Across gap="medium" style={styles.row}>
+    <Across gap="medium">
       {icon && <TintedIcon name={icon} tone={tone} />}
-      <Down fill>
+      <Tappable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        style={styles.words}
+        onPress={() => props.onValueChange(!props.value)}
+      >
         <Text type="medium">{label}</Text>
         {hint && (
           <Text type="caption" tone="muted">
             {hint}
           </Text>
         )}
-      </Down>
+      </Tappable>
       <Switch
         aria-label={label}
         trackColor={{ false: palette.grey.mark, true: palette.green.mark }}
@@ -29,4 +35,4 @@ export function SwitchRow({ icon, tone, label, hint, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH_SIZE } });
+const styles = StyleSheet.create({ words: { flex: 1 } });

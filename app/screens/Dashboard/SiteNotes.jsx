@@ -9,15 +9,19 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { countOf, formatNumber } from '../../utils/figures';
 import { formatClock, formatRecent, wallTime } from '../../utils/times';
 
+// Within this many percent it is a normal day, and takes no colour.
+const NORMAL_PERCENT = 5;
+
 const DIRECTIONS = {
   1: { sign: '+', icon: 'arrow-up-right', tone: 'green' },
-  0: { sign: '', icon: 'arrow-right', tone: 'grey' },
+  0: { sign: '', icon: 'arrow-right' },
   [-1]: { sign: '−', icon: 'arrow-down-right', tone: 'amber' },
 };
 
 export function Change({ percent }) {
   if (percent === null) return null;
-  const { sign, icon, tone } = DIRECTIONS[Math.sign(percent)];
+  const { sign, icon, tone: marked } = DIRECTIONS[Math.sign(percent)];
+  const tone = Math.abs(percent) < NORMAL_PERCENT ? 'ink' : marked;
   return (
     <Across style={styles.change}>
       <Icon name={icon} tone={tone} size={14} />

@@ -51,7 +51,7 @@ export function LockControl({ dispenser, offline }) {
   const user = useSelector(selectUser);
   const [confirming, setConfirming] = useState(null);
   const [sent, setSent] = useState(null);
-  if (user?.role !== 'admin' && !user?.canControl) return null;
+  const allowed = user?.role === 'admin' || user?.canControl;
 
   // The command just sent counts until a reading includes it, so the button is never free in between.
   const command = sent && !(dispenser.command?.issuedAt >= sent.issuedAt) ? sent : dispenser.command;
@@ -65,14 +65,17 @@ export function LockControl({ dispenser, offline }) {
 
   return (
     <>
-      <Button
-        title={pending ? 'Pending' : COMMANDS[type].word}
-        icon={type}
-        tone={COMMANDS[type].tone}
-        busy={pending}
-        disabled={offline}
-        onPress={() => setConfirming(type)}
-      />
+      {allowed && (
+        <Button
+          kind="tinted"
+          title={pending ? 'Pending' : COMMANDS[type].word}
+          icon={type}
+          tone={COMMANDS[type].tone}
+          busy={pending}
+          disabled={offline}
+          onPress={() => setConfirming(type)}
+        />
+      )}
       {command && <Outcome command={command} />}
       {confirming && (
         <CommandSheet

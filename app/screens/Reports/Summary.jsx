@@ -4,8 +4,8 @@ import { axisFromZero, ChartFrame } from '../../components/common/ChartFrame';
 import { Facts } from '../../components/common/Facts';
 import { Meter } from '../../components/common/Meter';
 import { SEVERITIES } from '../../constants/vocabulary';
-import { formatDuration, formatMoney, formatNumber, formatVolume } from '../../utils/figures';
-import { formatDay } from '../../utils/times';
+import { formatMoney, formatNumber, formatVolume } from '../../utils/figures';
+import { formatDay, formatDuration } from '../../utils/times';
 import { dotted } from '../../utils/words';
 
 const MAX_BARS = 31;
