@@ -1,0 +1,87 @@
+// Runs the whole app on fake timers, with scripted replies in place of the network.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { Console } from '../../../app/Console';
+import { client } from '../../../app/services/http';
+import { tokenVault } from '../../../app/services/tokenVault';
+import { createStore } from '../../../app/store';
+import * as sample from './replies';
+
+/** `replies` maps `METHOD /path` to a function of the request. The feed serves `raised`, counted by its cursor. */
+export const server = {};
+
+export const refuse = (status, message) => () => Promise.reject({ response: { status, data: { error: { message } } } });
+
+async function feed({ params: { after, wait } }) {
+  const from = Number(after ?? server.raised.length);
+  for (let held = 0; held < wait && server.raised.length === from; held += 0.25) {
+    await new Promise((resolve) => setTimeout(resolve, 250));
+  }
+  return { items: server.raised.slice(from), cursor: String(server.raised.length) };
+}
+
+client.defaults.adapter = async ({ method, url, params, data, headers }) => {
+  const call = { endpoint: `${method.toUpperCase()} ${url}`, params, body: data && JSON.parse(data), headers };
+  server.calls.push(call);
+  const reply = await server.replies[call.endpoint]?.(call);
+  if (server.down) throw new Error('Network Error');
+  return { status: 200, data: JSON.stringify(reply ?? {}) };
+};
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(sample.NOW) });
+  await Promise.all([AsyncStorage.clear(), tokenVault.clear()]);
+  Object.assign(server, { calls: [], raised: [], down: false });
+  server.replies = {
+    'POST /auth/sign-in': () => ({ token: 'secret-token', user: sample.user }),
+    'GET /me': () => sample.user,
+    'GET /dashboard': () => sample.dashboard(),
+    'GET /sites': () => sample.list([sample.site('Harbour Road')]),
+    'GET /dispensers': () => sample.list([sample.dispenser]),
+    'GET /dispensers/pump-1': () => sample.dispenser,
+    'GET /alerts': () => sample.list(server.raised),
+    'GET /alerts/feed': feed,
+  };
+});
+
+afterEach(() => jest.clearAllTimers());
+
+export const callsTo = (endpoint) => server.calls.filter((call) => call.endpoint === endpoint);
+
+/** Lets time pass in small steps, so that what each render sets off happens too. */
+export async function wait(seconds = 0.5) {
+  for (let left = seconds * 1000; left > 0; left -= 250) await act(() => jest.advanceTimersByTimeAsync(250));
+}
+
+export async function tap(...names) {
+  for (const name of names) {
+    fireEvent.press(screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1));
+    await wait();
+  }
+}
+
+export async function launch() {
+  render(<Console store={createStore()} />);
+  await wait();
+}
+
+export async function restart() {
+  screen.unmount();
+  await launch();
+}
+
+export async function signIn() {
+  await launch();
+  fireEvent.changeText(screen.getByLabelText('Email'), sample.user.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
+  await tap('Sign in');
+  await wait();
+}
+
+export async function moveApp(state) {
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  await wait();
+}
+
+export const layOut = (view) => fireEvent(view, 'layout', { nativeEvent: { layout: { width: 340, height: 400 } } });
