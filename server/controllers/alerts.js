@@ -1,5 +1,5 @@
 import { conflict } from '../errors.js';
-import { acknowledgeAlert, alertsOpenedBetween, findAlert, listAlerts } from '../models/alerts.js';
+import { acknowledgeAlert, alertsOpenedBetween, countAlerts, findAlert, newestAlerts } from '../models/alerts.js';
 import { lastNumber } from '../models/counters.js';
 import { scopeOf } from '../models/scope.js';
 import { ALERTS } from '../services/wakeups.js';
@@ -9,9 +9,11 @@ import { lockRecord, reading, writing } from './helpers.js';
 
 const FEED_LIMIT = 1000;
 
-export const list = reading(async ({ db, user, input }) =>
-  listView(await listAlerts(db, await scopeOf(db, user, input.siteId), input), alertView),
-);
+export const list = reading(async ({ db, user, input }) => {
+  const scope = await scopeOf(db, user, input.siteId);
+  const items = await newestAlerts(db, scope, input).limit(input.limit);
+  return listView({ items, total: await countAlerts(db, scope, input) }, alertView);
+});
 
 export const acknowledge = writing(async (call) => {
   const { db, user, id, input } = call;

@@ -62,7 +62,7 @@ export async function applyAwaitingSales({ db, site, now }, pump) {
     await applyTally(db, tally);
     await applyEvents(
       { db, site, now },
-      refusals.map(({ event }) => JSON.parse(event)),
+      refusals.map(({ event, receivedAt }) => ({ ...JSON.parse(event), receivedAt })),
     );
   }
 }

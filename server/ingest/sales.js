@@ -46,7 +46,7 @@ export async function openSales({ db, site, now, pumps, change }, events) {
 
   function addSale(dispenser, event) {
     const nozzle = nozzles.get(dispenser.id)[event.nozzle];
-    const sale = saleFrom(event, dispenser, nozzle, now);
+    const sale = saleFrom(event, dispenser, nozzle, event.receivedAt ?? now);
     if (earlyVoids.has(sale.externalId)) sale.status = 'voided';
     known.set(sale.externalId, sale);
     added.push(sale);

@@ -1,4 +1,4 @@
-import { countOf, inList, listOf, saveRows } from '../database/sql.js';
+import { countOf, inList, saveRows } from '../database/sql.js';
 import { takeNumbers } from './counters.js';
 import { within } from './scope.js';
 
@@ -18,15 +18,16 @@ const newestFirst = (db) => described(db).orderBy('raisedAt', 'desc').orderBy('s
 
 export const findAlert = (db, id) => described(db).where('alerts.id', id).first();
 
-export function newestAlerts(db, scope, { state, severity }) {
-  const query = newestFirst(db).modify(within, scope);
+function matching(query, scope, { state, severity }) {
+  query.modify(within, scope).whereIn('state', state ? [state] : UNRESOLVED);
   if (severity) query.where({ severity });
-  return state ? query.where({ state }) : query.whereIn('state', UNRESOLVED);
 }
 
-export const listAlerts = (db, scope, filters) => listOf(newestAlerts(db, scope, filters), filters.limit);
+export const newestAlerts = (db, scope, filters) => newestFirst(db).modify(matching, scope, filters);
 
-export const countOpenAlerts = (db, scope) => countOf(withSites(db).modify(within, scope).where({ state: 'open' }));
+export const countAlerts = (db, scope, filters) => countOf(withSites(db).modify(matching, scope, filters));
+
+export const countOpenAlerts = (db, scope) => countAlerts(db, scope, { state: 'open' });
 
 export const unresolvedAlertsOf = (db, dispenserId) =>
   newestFirst(db).where({ dispenserId }).whereIn('state', UNRESOLVED);

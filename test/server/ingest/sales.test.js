@@ -121,6 +121,13 @@ describe('sales refused for an unknown pump', () => {
     expect(await site.send(kept)).toEqual(['duplicate']);
   });
 
+  test('count at the time they first arrived if their clock was wrong', async () => {
+    await site.send(sale({ pump: 9, endedAt: secondsIn(1800) }));
+    server.advance(3600);
+    await site.addPump(9);
+    expect(await site.sales()).toMatchObject([{ flags: ['clock'], endedAt: START }]);
+  });
+
   test('are applied, however many, when a dispenser is renumbered to it', async () => {
     await inParallel(2, () => site.send(...Array.from({ length: 600 }, () => sale({ pump: 9 }))));
     await server.admin.patch(`/dispensers/${site.pumpIds[2]}`, { pumpNumber: 9 });
