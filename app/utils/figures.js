@@ -46,3 +46,5 @@ export function formatAxis(value) {
 export const fleetSize = (counts) => Object.values(counts).reduce((sum, count) => sum + count, 0);
 
 export const formatPosition = ({ lat, lng }) => (lat === null ? 'No location' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`);
+
+export const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);

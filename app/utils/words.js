@@ -18,6 +18,3 @@ export function matchesSearch(text, typed) {
     .split(/\s+/)
     .every((word) => searched.includes(word));
 }
-
-/** A sale on an unknown nozzle may have no grade. */
-export const gradeName = (grade) => grade || 'Unknown grade';

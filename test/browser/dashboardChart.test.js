@@ -33,7 +33,7 @@ test.beforeEach(async ({ page, phone, station }) => {
 
 test('the strip gives the volume, the peak and the running hour as partial', async ({ page, phone }) => {
   await expect(phone.part('hourly')).toContainText('Volume115.00 LPeak hour06:00–07:00');
-  await expect(phone.part('chosen-hour')).toHaveText('15:00–16:005.00 L so far');
+  await expect(phone.part('chosen-hour')).toHaveText('15:00, partial5.00 L');
   expect(await partialHours(page)).toEqual([15]);
 });
 
@@ -58,10 +58,10 @@ test('a tap, a side drag or an arrow key reads any hour', async ({ page, phone }
   const { y } = await middleOf(page.getByRole('slider'));
   const six = { x: (await middleOf(page.getByRole('slider').getByText('06:00'))).x, y };
   await page.touchscreen.tap(six.x, y);
-  await expect(phone.part('hourly')).toContainText('06:00–07:0080.00 LThat hour last week70.00 L');
+  await expect(phone.part('hourly')).toContainText('06:00–07:0080.00 LLast week70.00 L');
 
   await swipe(page, six, { x: 370, y });
-  await expect(phone.part('hourly')).toContainText('23:00–24:00Not reachedThat hour last week11.00 L');
+  await expect(phone.part('hourly')).toContainText('23:00–24:00Not reachedLast week11.00 L');
   await swipe(page, six, { x: 20, y });
   await expect(phone.part('chosen-hour')).toHaveText('00:00–01:000.00 L');
   await page.getByRole('slider').press('ArrowRight');
@@ -74,5 +74,5 @@ test('a vertical drag on the chart scrolls the page', async ({ page, phone }) =>
   const middle = await middleOf(page.getByRole('slider'));
   await swipe(page, middle, { ...middle, y: middle.y + 150 });
   await expect.poll(scrolled).toBeLessThan(before - 50);
-  await expect(phone.part('chosen-hour')).toContainText('15:00–16:00');
+  await expect(phone.part('chosen-hour')).toContainText('15:00, partial');
 });

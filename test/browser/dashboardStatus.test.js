@@ -41,13 +41,13 @@ test('the top line follows the worst problem, leads to it, and is absent when al
   await phone.wait(100);
   await site.send({ type: 'heartbeat', pump: 1, locked: true });
   await site.raise('critical', 'Leak detected');
-  await expect(problem).toContainText(/1 open critical alert.*Leak detected · Pump 1 · Harbour Road/);
+  await expect(problem).toContainText(/1 open critical alert.*Leak detectedPump 1 · Harbour Road/);
   await expect(phone.button('Alert: 0')).toBeVisible();
   await problem.click();
   await expect(phone.part('condition')).toContainText(/Locked.*Fault not cleared.*Locked at the site/);
   await phone.tap(/^Acknowledge Leak/, 'Acknowledge', 'Back');
 
-  await expect(problem).toContainText(/1 silent gateway.*Ring Road · last heard 1 min ago/);
+  await expect(problem).toContainText(/1 silent gateway.*Last heard 1 min agoRing Road/);
   await problem.click();
   await expect(phone.part('dispenser-row')).toHaveText([/Offline.*Ring Road/]);
   await other.beat();

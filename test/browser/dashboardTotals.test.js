@@ -45,6 +45,9 @@ test('a total says when it may be wrong', async ({ phone, station }) => {
   await silent.sell({ amount: '50.00' }, { pump: 9 }, { volume: 'lots' });
   await phone.signIn();
   await phone.wait(300);
+  await expect(
+    phone.text('May differ from the tills: 1 silent gateway, 2 refused sales, 1 amount mismatch'),
+  ).toBeVisible();
   await expect(phone.part('site-row')).toHaveText([
     /^Harbour Road.*as of 15:30.*2 refused sales.*1 amount mismatch$/,
     /^New Road.*never connected$/,

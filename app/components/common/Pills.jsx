@@ -1,4 +1,4 @@
-import { CORNER, GAP } from '../../constants/layout';
+import { CORNER } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
 import { Icon } from './Icon';
 import { Across } from './Layout';
@@ -49,7 +49,7 @@ const useStyles = themedStyles((palette) => ({
     minHeight: 34,
     columnGap: 6,
     justifyContent: 'center',
-    paddingHorizontal: GAP.medium,
+    paddingHorizontal: 11,
     borderRadius: CORNER.round,
     backgroundColor: palette.control,
   },

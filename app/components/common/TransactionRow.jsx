@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { SALE_FLAGS } from '../../constants/saleFlags';
 import { formatMoney, formatVolume } from '../../utils/figures';
 import { formatMoment } from '../../utils/times';
-import { dotted, gradeName } from '../../utils/words';
+import { dotted } from '../../utils/words';
 import { Chip } from './Chip';
 import { Across } from './Layout';
 import { ListRow } from './ListRow';
@@ -17,7 +17,7 @@ export const TransactionRow = memo(function TransactionRow({ sale, onOpen }) {
       tone={voided ? 'grey' : 'green'}
       title={formatVolume(sale.volume)}
       aside={<Text type="strong">{formatMoney(sale.amount, sale.currency)}</Text>}
-      subtitle={dotted(gradeName(sale.grade), sale.dispenserName, sale.siteName)}
+      subtitle={dotted(sale.grade, sale.dispenserName, sale.siteName)}
       onPress={() => onOpen(sale.id)}
     >
       <Across wrap>

@@ -4,6 +4,7 @@ import { Chip } from '../../components/common/Chip';
 import { Figure, FigureStrip } from '../../components/common/FigureStrip';
 import { Text } from '../../components/common/Text';
 import { formatVolume } from '../../utils/figures';
+import { formatHour } from '../../utils/times';
 import { spoken } from '../../utils/words';
 import { HourlyChart } from './HourlyChart';
 import { HourlyKey } from './HourlyLines';
@@ -12,6 +13,7 @@ import { hourSpan, hourVolume, latestHour, peakOf, spokenHour } from './hours';
 export const HourlyCard = memo(function HourlyCard({ hourly, partialHours, volume, manyClocks, pastDay }) {
   const [picked, setPicked] = useState(null);
   const chosen = hourly[picked ?? latestHour(hourly)];
+  const partial = partialHours.includes(chosen.hour);
   const peak = peakOf(hourly);
   const day = pastDay ?? 'Today';
 
@@ -20,11 +22,12 @@ export const HourlyCard = memo(function HourlyCard({ hourly, partialHours, volum
       <FigureStrip>
         <Figure label="Volume" value={formatVolume(volume)} />
         <Figure label="Peak hour" value={peak ? hourSpan(peak.hour) : 'No sales'} />
-        <Figure testID="chosen-hour" label={hourSpan(chosen.hour)} value={hourVolume(chosen, partialHours)} />
         <Figure
-          label="That hour last week"
-          value={chosen.lastWeekVolume ? formatVolume(chosen.lastWeekVolume) : 'No sales'}
+          testID="chosen-hour"
+          label={partial ? `${formatHour(chosen.hour)}, partial` : hourSpan(chosen.hour)}
+          value={hourVolume(chosen)}
         />
+        <Figure label="Last week" value={chosen.lastWeekVolume ? formatVolume(chosen.lastWeekVolume) : 'No sales'} />
       </FigureStrip>
       <HourlyChart
         hourly={hourly}
@@ -32,7 +35,7 @@ export const HourlyCard = memo(function HourlyCard({ hourly, partialHours, volum
         hour={chosen.hour}
         onPick={setPicked}
         summary={spoken('Volume by hour', day, formatVolume(volume), peak && `peak hour ${hourSpan(peak.hour)}`)}
-        hourText={spokenHour(chosen, partialHours)}
+        hourText={spokenHour(chosen, partial)}
       />
       <HourlyKey day={day} lastWeek={hourly.some((entry) => entry.lastWeekVolume !== null)} />
       {manyClocks && (

@@ -56,16 +56,15 @@ export const ProblemLine = memo(function ProblemLine({ problem, site }) {
         <Text type="strong" tone={tone}>
           {headline(problem.count)}
         </Text>
-        <Text type="caption" numberOfLines={2}>
-          {problem.count > 1 && 'Latest: '}
-          {problem.kind === 'silent' ? (
+        <Text type="label" numberOfLines={1}>
+          {problem.count > 1 && problem.message && 'Latest: '}
+          {problem.message ?? (
             <>
-              {problem.siteName} · last heard <Age time={problem.since} />
+              Last heard <Age time={problem.since} />
             </>
-          ) : (
-            dotted(problem.message, problem.dispenserName, problem.siteName)
           )}
         </Text>
+        <Text type="caption">{dotted(problem.dispenserName, problem.siteName)}</Text>
       </Down>
       <Icon name="chevron-right" tone={tone} />
     </Tappable>

@@ -6,11 +6,14 @@ import { Across } from '../../components/common/Layout';
 import { Text } from '../../components/common/Text';
 import { SEVERITIES, UNCLEARED_FAULT } from '../../constants/vocabulary';
 import { useServerNow } from '../../hooks/useServerNow';
-import { countOf, formatNumber } from '../../utils/figures';
+import { countOf, formatNumber, sumOf } from '../../utils/figures';
 import { formatClock, formatRecent, wallTime } from '../../utils/times';
 
 // Within this many percent it is a normal day, and takes no colour.
 const NORMAL_PERCENT = 5;
+
+const REFUSED = ['refused sale', 'refused sales'];
+const MISMATCHES = ['amount mismatch', 'amount mismatches'];
 
 const DIRECTIONS = {
   1: { sign: '+', icon: 'arrow-up-right', tone: 'green' },
@@ -60,11 +63,24 @@ export function SiteCaveats({ site, style }) {
       {faults > 0 && <Chip {...UNCLEARED_FAULT} word={`${countOf(faults, 'fault')} not cleared`} />}
       {gateway === 'silent' && <AsOf site={site} />}
       {gateway === 'never' && <Chip icon="radio" word="never connected" />}
-      {refused > 0 && <Chip icon="x-circle" tone="amber" word={countOf(refused, 'refused sale')} />}
-      {mismatches > 0 && (
-        <Chip icon="flag" tone="amber" word={countOf(mismatches, 'amount mismatch', 'amount mismatches')} />
-      )}
+      {refused > 0 && <Chip icon="x-circle" tone="amber" word={countOf(refused, ...REFUSED)} />}
+      {mismatches > 0 && <Chip icon="flag" tone="amber" word={countOf(mismatches, ...MISMATCHES)} />}
     </Across>
+  );
+}
+
+/** Why the overall total may be wrong, since the sites concerned may not be among those shown. */
+export function FleetCaveats({ sites }) {
+  const doubts = [
+    [sites.filter(({ gateway }) => gateway === 'silent').length, 'silent gateway'],
+    [sumOf(sites, 'refused'), ...REFUSED],
+    [sumOf(sites, 'mismatches'), ...MISMATCHES],
+  ].filter(([count]) => count > 0);
+  if (doubts.length === 0) return null;
+  return (
+    <Text type="label" tone="amber">
+      May differ from the tills: {doubts.map((doubt) => countOf(...doubt)).join(', ')}
+    </Text>
   );
 }
 

@@ -7,7 +7,7 @@ import { Text } from '../../components/common/Text';
 import { countOf } from '../../utils/figures';
 import { DayTotals } from './DayTotals';
 import { GradeSplit } from './GradeSplit';
-import { LocalTime, SiteCaveats } from './SiteNotes';
+import { FleetCaveats, LocalTime, SiteCaveats } from './SiteNotes';
 import { SiteRow } from './SiteRow';
 import { SiteSort } from './SiteSort';
 import { useSteadyOrder } from './useSteadyOrder';
@@ -68,7 +68,10 @@ export const SiteTotalsCard = memo(function SiteTotalsCard({
           <GradeSplit grades={grades} currency={only.currency} volume={only.volume} />
         </>
       ) : (
-        <FirstSites sites={sites} dated={Boolean(pastDay)} steady={steady} onChoose={onChoose} />
+        <>
+          <FleetCaveats sites={sites} />
+          <FirstSites sites={sites} dated={Boolean(pastDay)} steady={steady} onChoose={onChoose} />
+        </>
       )}
     </Card>
   );

@@ -27,14 +27,11 @@ export const latestHour = (hourly) => hourly.findLast(({ volume }) => volume !==
 
 export const hourSpan = (hour) => `${formatHour(hour)}–${formatHour(hour + 1)}`;
 
-export function hourVolume({ hour, volume }, partialHours) {
-  if (volume === null) return 'Not reached';
-  return partialHours.includes(hour) ? `${formatVolume(volume)} so far` : formatVolume(volume);
-}
+export const hourVolume = ({ volume }) => (volume === null ? 'Not reached' : formatVolume(volume));
 
-export const spokenHour = (entry, partialHours) =>
+export const spokenHour = (entry, partial) =>
   spoken(
     hourSpan(entry.hour),
-    hourVolume(entry, partialHours),
+    partial ? `${hourVolume(entry)} so far` : hourVolume(entry),
     entry.lastWeekVolume && `last week ${formatVolume(entry.lastWeekVolume)}`,
   );

@@ -6,7 +6,7 @@ import { Across, Down } from '../../components/common/Layout';
 import { TabScreen } from '../../components/common/Screen';
 import { LiveScroller } from '../../components/common/Scroller';
 import { COLUMN_WIDTH, GAP } from '../../constants/layout';
-import { fleetSize } from '../../utils/figures';
+import { fleetSize, sumOf } from '../../utils/figures';
 import { Freshness, HeaderButtons } from './HeaderParts';
 import { HourlyCard } from './HourlyCard';
 import { NewestAlertsCard } from './NewestAlertsCard';
@@ -20,8 +20,6 @@ import { useRecentTouch } from './useSteadyOrder';
 
 // A card that grows above the view must not move what is being read.
 const ANCHORED = { minIndexForVisible: 0, autoscrollToTopThreshold: GAP.large };
-
-const sumOf = (sites, field) => sites.reduce((sum, site) => sum + site[field], 0);
 
 function Columns({ wide, children }) {
   if (!wide) return children;

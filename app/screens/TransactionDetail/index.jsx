@@ -8,12 +8,11 @@ import { useLive } from '../../hooks/useLive';
 import { endpoints } from '../../services/endpoints';
 import { formatMoney, formatPrice, formatVolume } from '../../utils/figures';
 import { formatMoment } from '../../utils/times';
-import { gradeName } from '../../utils/words';
 
 const factsOf = (sale) => ({
   Sale: {
     Status: sale.status === 'voided' ? 'Voided' : 'Completed',
-    Grade: gradeName(sale.grade),
+    Grade: sale.grade,
     Volume: formatVolume(sale.volume),
     'Unit price': formatPrice(sale.unitPrice, sale.currency),
     Amount: formatMoney(sale.amount, sale.currency),
