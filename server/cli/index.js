@@ -26,6 +26,7 @@ program.name(name).description(description).version(version).addHelpText('after'
 program
   .command('serve', { isDefault: true })
   .description('serve the API and the app (default)')
+  .allowExcessArguments()
   .action(from('./serve.js'));
 
 program

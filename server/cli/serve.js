@@ -3,7 +3,8 @@ import { startServer } from '../start.js';
 import { askedToStop, webDir } from './lifecycle.js';
 import { readSettings } from './settings.js';
 
-export default async function serve() {
+export default async function serve(_options, { args: [stray] }) {
+  if (stray) throw new Error(`Unknown command '${stray}'. See --help.`);
   const { network, storage, admin, logLevel } = readSettings();
   const server = await startServer({ ...network, ...storage, admin, webDir, logger: pino({ level: logLevel }) });
   const stop = askedToStop();
