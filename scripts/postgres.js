@@ -5,7 +5,7 @@ import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync 
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { findProgram } from './run.js';
+import { atExit, findProgram } from './run.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -31,10 +31,7 @@ function owner() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/**
- * Starts a scratch PostgreSQL on loopback, which is removed when this process ends. Gives its `url` and the `folder`
- * of its data.
- */
+/** Starts a scratch PostgreSQL on loopback and gives its URL. It is removed when this process ends. */
 export async function startPostgres() {
   const program = findPostgres();
   if (!program) throw new Error('PostgreSQL is not installed: pg_ctl was not found.');
@@ -50,10 +47,9 @@ export async function startPostgres() {
   control('init', '-o', '--username=fuel --pwfile=password --auth=scram-sha-256 --encoding=UTF8 --no-sync');
   control('start', '--log=log', '-o', `-h 127.0.0.1 -p ${port} -k '' -c max_connections=200`);
 
-  process.once('exit', () => {
+  atExit(() => {
     control('stop', '--mode=immediate');
     rmSync(home, { recursive: true });
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
-  return { url: `postgres://fuel:${password}@127.0.0.1:${port}/postgres`, folder };
+  return `postgres://fuel:${password}@127.0.0.1:${port}/postgres`;
 }

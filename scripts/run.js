@@ -40,3 +40,9 @@ export async function run(title, [program, ...args], { env, stdout = 'inherit' }
   say(code === 0 ? '✓' : '✗');
   if (code !== 0) process.exit(code ?? 1);
 }
+
+/** Cleans up when this process ends, even by Ctrl+C. The latest goes first. */
+export function atExit(cleanUp) {
+  process.prependOnceListener('exit', cleanUp);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
+}

@@ -19,7 +19,7 @@ await installLibraries();
 await run('Linting', ['eslint', '--max-warnings', '0', '.']);
 
 await testServer('SQLite');
-const postgresUrl = options.postgres ? (await startPostgres()).url : process.env.TEST_DATABASE_URL;
+const postgresUrl = options.postgres ? await startPostgres() : process.env.TEST_DATABASE_URL;
 if (postgresUrl) await testServer('PostgreSQL', postgresUrl);
 
 await run('Testing the app for iOS and Android', ['jest', '-c', 'jest.app.config.js']);
