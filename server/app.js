@@ -5,7 +5,7 @@ import { replyToError } from './middleware/errors.js';
 import { browserBuild, securityHeaders } from './middleware/web.js';
 import { apiRouter } from './routes/index.js';
 
-// No API reply is sent twice, so the quickest setting of each encoding serves best.
+// Only reads are large enough to compress. None is sent twice, so the quickest setting of each encoding serves best.
 const QUICK = {
   level: 1,
   chunkSize: 65_536,
@@ -16,7 +16,7 @@ export function createApp(services, { webDir, trustProxy = false }) {
   const app = express();
   app.set('trust proxy', trustProxy).set('etag', false);
   app.use(securityHeaders());
-  app.use('/api', compression(QUICK), apiRouter(services));
+  app.get('/api/*endpoint', compression(QUICK)).use('/api', apiRouter(services));
   if (webDir) app.use(compression(), browserBuild(webDir));
   return app.use(replyToError(services.logger));
 }

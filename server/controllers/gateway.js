@@ -3,7 +3,8 @@ import { readEvent } from '../inputs/events.js';
 import { pendingCommandsAt } from '../models/commands.js';
 import { dispensersAt } from '../models/dispensers.js';
 import { nozzlesOf } from '../models/nozzles.js';
-import { findSite, updateSite } from '../models/sites.js';
+import { findSite, lockSite } from '../models/sites.js';
+import { noteGatewayCall } from '../models/statusCounts.js';
 import { ALERTS, commandsAt } from '../services/wakeups.js';
 import { gatewayCommandView } from '../views/commands.js';
 import { gatewaySiteView } from '../views/sites.js';
@@ -12,8 +13,9 @@ import { reading } from './helpers.js';
 export async function postEvents({ db, siteId, input, now, wakeups }) {
   const events = input.events.map(readEvent);
   const { results, raisedAlert } = await db.transaction(async (trx) => {
-    const site = await updateSite(trx, siteId, { lastGatewayAt: now });
-    return applyEvents({ db: trx, site, now }, events);
+    const outcome = await applyEvents({ db: trx, site: await lockSite(trx, siteId), now }, events);
+    await noteGatewayCall(trx, siteId, now);
+    return outcome;
   });
   if (raisedAlert) wakeups.announce(ALERTS);
   return { results };

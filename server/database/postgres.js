@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import PostgresClient from 'knex/lib/dialects/postgres/index.js';
 import pg from 'pg';
+import { memoize } from '../memoize.js';
 
 // SQLSTATE classes: connection, forced rollback, resources, shutdown, system; then a read-only standby.
 const OUTAGE = /^(08|40|53|57|58|25006)/;
 const WHOLE_NUMBERS = [pg.types.builtins.INT8, pg.types.builtins.NUMERIC];
 const CHANNEL = 'fuel_pump_monitoring';
 const RECONNECT_MS = 500;
+
+const nameOf = memoize(Infinity, () => randomUUID());
 
 const connectionTo = (connectionString) => ({
   connectionString,
@@ -29,6 +33,8 @@ class Client extends PostgresClient {
   }
 
   async _query(connection, query) {
+    // PostgreSQL keeps a named statement's plan. The right plan for a list depends on its length, so that is not kept.
+    if (query.options?.keep && !query.bindings.some(Array.isArray)) query.options = { name: nameOf(query.sql) };
     try {
       return await super._query(connection, query);
     } catch (error) {
@@ -36,10 +42,6 @@ class Client extends PostgresClient {
       if (connectionLost) connection.__knex__disposed = error;
       throw Object.assign(error, { outage: connectionLost || OUTAGE.test(error.code) });
     }
-  }
-
-  asArrays(query) {
-    return query.options({ rowMode: 'array' });
   }
 
   inList(column, values) {
@@ -52,7 +54,8 @@ class Client extends PostgresClient {
 
   insertMany({ table, columnList, onConflict }, rows) {
     const source = `select ${columnList} from json_populate_recordset(null::${table}, ?)`;
-    return this.raw(`insert into ${table} (${columnList}) ${source} ${onConflict}`, [JSON.stringify(rows)]);
+    const sql = `insert into ${table} (${columnList}) ${source} ${onConflict}`;
+    return this.raw(sql, [JSON.stringify(rows)]).options({ keep: true });
   }
 
   holdLock(name) {

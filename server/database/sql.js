@@ -9,9 +9,6 @@ export const inSnapshot = (db, read) => db.transaction(read, { isolationLevel: '
 /** Makes other transactions that ask for the same name wait until this one ends. */
 export const holdLock = (trx, name) => trx.client.holdLock(name);
 
-/** Gives a query's rows as arrays, which the drivers build much faster than objects. */
-export const asArrays = (query) => query.client.asArrays(query);
-
 /** A `column in (…)` condition whose SQL is the same for any number of values. */
 export const inList = (db, column, values) => db.client.inList(column, values);
 

@@ -8,6 +8,22 @@ const OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL
 
 export const databaseFile = (dataDir) => path.resolve(dataDir, 'fuel-pump-monitoring.sqlite');
 
+/** The driver gives rows as arrays so much faster than as objects that it pays to name their columns here. */
+function withQuickRows(statement) {
+  if (!statement.reader) return statement;
+  statement.raw();
+  function all(bindings) {
+    const rows = statement.all(bindings);
+    const names = rows.length > 0 && statement.columns().map(({ name }) => name);
+    return rows.map((values) => {
+      const row = {};
+      for (let index = 0; index < names.length; index += 1) row[names[index]] = values[index];
+      return row;
+    });
+  }
+  return { reader: true, all };
+}
+
 class Transaction extends SqliteTransaction {
   // A plain BEGIN that later writes fails at once if another process wrote meanwhile. IMMEDIATE waits its turn.
   begin(connection) {
@@ -23,7 +39,8 @@ class Client extends BetterSqliteClient {
     if (!connection.readonly) connection.pragma('journal_mode = WAL');
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
-    connection.prepare = memoize(500, connection.prepare.bind(connection));
+    const prepare = connection.prepare.bind(connection);
+    connection.prepare = memoize(500, (sql) => withQuickRows(prepare(sql)));
     return connection;
   }
 
@@ -48,18 +65,18 @@ class Client extends BetterSqliteClient {
     if (query.sql === 'ROLLBACK' && !connection.inTransaction) return query;
     try {
       if (!query.options?.run) return await super._query(connection, query);
-      return Object.assign(query, { response: query.options.run(connection.prepare(query.sql), query.bindings) });
+      return Object.assign(query, { response: query.options.run(connection.prepare(query.sql)) });
     } catch (error) {
       throw Object.assign(error, { outage: OUTAGE.test(error.code) });
     }
   }
 
-  asArrays(query) {
-    return query.options({ run: (statement, bindings) => statement.raw().all(bindings) });
+  prepBindings(bindings) {
+    return bindings?.map((binding) => (Array.isArray(binding) ? JSON.stringify(binding) : binding));
   }
 
   inList(column, values) {
-    return this.raw('?? in (select value from json_each(?))', [column, JSON.stringify(values)]);
+    return this.raw('?? in (select value from json_each(?))', [column, values]);
   }
 
   inCorrelated(column, subquery) {

@@ -118,7 +118,7 @@ const SHAPES = {
   'command-result': { commandId: commandId.required, ok: flag.required, message: description(500).optional },
 };
 const SCHEMAS = new Map(
-  Object.entries(SHAPES).map(([type, shape]) => [type, z.object({ type: z.string(), ...shape })]),
+  Object.entries(SHAPES).map(([type, shape]) => [type, z.compile(z.object({ type: z.string(), ...shape }))]),
 );
 
 /** What can be kept of a sale that could not be read: each field as sent, cut short, and the few that are shown. */

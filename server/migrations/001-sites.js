@@ -14,6 +14,8 @@ export async function up(db) {
     table.boolean('archived').notNullable().defaultTo(false);
     table.text('gatewayKeyHash').unique();
     table.bigint('lastGatewayAt');
+    table.bigint('statusCounts');
+    table.bigint('countsHoldUntil');
     table.unique(['sortName', 'id']);
   });
 

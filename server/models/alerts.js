@@ -1,4 +1,5 @@
-import { countOf, inList, saveRows } from '../database/sql.js';
+import { prepared } from '../database/prepared.js';
+import { inList, saveRows } from '../database/sql.js';
 import { takeNumbers } from './counters.js';
 import { within } from './scope.js';
 
@@ -25,7 +26,9 @@ function matching(query, scope, { state, severity }) {
 
 export const newestAlerts = (db, scope, filters) => newestFirst(db).modify(matching, scope, filters);
 
-export const countAlerts = (db, scope, filters) => countOf(withSites(db).modify(matching, scope, filters));
+const counted = prepared((db, scope, filters) => withSites(db).modify(matching, scope, filters).count({ count: '*' }));
+
+export const countAlerts = async (db, scope, filters) => (await counted(db, scope, filters))[0].count;
 
 export const countOpenAlerts = (db, scope) => countAlerts(db, scope, { state: 'open' });
 

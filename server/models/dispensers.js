@@ -1,10 +1,12 @@
 import { v7 as uuid } from 'uuid';
+import { prepared } from '../database/prepared.js';
 import { listOf, saveRows } from '../database/sql.js';
 import { NO_LIVE_SALE } from '../rules/liveness.js';
 import { searchKey } from '../rules/names.js';
 import { within } from './scope.js';
 import { bySiteName } from './sites.js';
-import { packedCountsAt, statusAt, unpackCounts } from './status.js';
+import { statusAt } from './status.js';
+import { packedCountsAt, unpackCounts } from './statusCounts.js';
 
 const LISTED = ['id', 'siteId', 'name', 'pumpNumber', 'lat', 'lng', 'firmware', 'lockedFlag', 'lastSeenAt'];
 const REPORTED = ['lastSeenAt', 'firmware', 'lockedFlag', 'lockChangedAt', 'lockChangedAtSite'];
@@ -20,7 +22,7 @@ export const findDispenser = (db, id, now) =>
 
 export const findPump = (db, siteId, pumpNumber) => db('dispensers').where({ siteId, pumpNumber }).first();
 
-export const dispensersAt = (db, siteId) => db('dispensers').where({ siteId }).orderBy('pumpNumber');
+export const dispensersAt = prepared((db, siteId) => db('dispensers').where({ siteId }).orderBy('pumpNumber'));
 
 export function listDispensers(db, scope, { status, search, located, limit }, now) {
   const query = withStatus(db, now)

@@ -1,12 +1,14 @@
 import { v7 as uuid } from 'uuid';
+import { prepared } from '../database/prepared.js';
 import { inList, saveRows } from '../database/sql.js';
 
 const key = ['dispenserId', 'number'];
 
-export const nozzlesOf = (db, dispenserIds) =>
+export const nozzlesOf = prepared((db, dispenserIds) =>
   db('nozzles')
     .where(inList(db, 'dispenserId', dispenserIds))
-    .orderBy(key);
+    .orderBy(key),
+);
 
 export const saveTotalizers = (db, nozzles) =>
   saveRows(db, 'nozzles', nozzles, { key, replace: ['totalizer', 'totalizerAt'] });

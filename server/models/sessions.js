@@ -1,4 +1,5 @@
 import { v7 as uuid } from 'uuid';
+import { prepared } from '../database/prepared.js';
 import { DAY } from '../rules/time.js';
 import { siteIdsWithin } from './scope.js';
 
@@ -10,13 +11,13 @@ export async function readSigningSecret(db) {
 }
 
 /** The user behind a session as they are now, with `anySiteId` null if none of their sites is in use. */
-export function findSessionUser(db, sessionId) {
+export const findSessionUser = prepared((db, sessionId) => {
   const anySiteId = siteIdsWithin(db, { operatorId: db.ref('users.id') }).limit(1);
   return db('sessions')
     .join('users', 'users.id', 'sessions.userId')
     .where('sessions.id', sessionId)
     .first('users.id', 'email', 'role', 'canControl', 'disabled', { sessionId: 'sessions.id', anySiteId });
-}
+});
 
 export async function openSession(db, userId, now) {
   const session = { id: uuid(), userId, expiresAt: now + SESSION_LIFETIME };

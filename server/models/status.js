@@ -3,26 +3,27 @@ import { LIVE_SALE_LIMIT, SILENCE_LIMIT } from '../rules/liveness.js';
 
 export const STATUSES = ['fueling', 'idle', 'offline', 'locked', 'alert'];
 
-const statusCase = (valueOf) => `case
-  when coalesce(dispensers."lastSeenAt", 0) < ? then ${valueOf('offline')}
-  when dispensers."lockedFlag" then ${valueOf('locked')}
-  when dispensers."openCritical" > 0 then ${valueOf('alert')}
-  when dispensers."saleSeenAt" > ? then ${valueOf('fueling')}
-  else ${valueOf('idle')} end`;
-const limitsAt = (now) => [now - SILENCE_LIMIT, now - LIVE_SALE_LIMIT];
+// The last moments at which a dispenser's heartbeat, and the news of its live sale, are still good.
+const ONLINE_UNTIL = `coalesce(dispensers."lastSeenAt", 0) + ${SILENCE_LIMIT}`;
+const FUELING_UNTIL = `dispensers."saleSeenAt" + ${LIVE_SALE_LIMIT - 1}`;
 
-// A site has at most 99 pumps, so one sum holds all five of its counts, two digits each, at a fifth of the work.
-const WEIGHTS = Object.fromEntries(STATUSES.map((status, index) => [status, 100 ** index]));
-const NAME = statusCase((status) => `'${status}'`);
-const PACKED_COUNTS = `sum(${statusCase((status) => WEIGHTS[status])})`;
+/** The status's name, or the SQL that `valueOf` gives for it. */
+export const statusAt = (db, now, valueOf = (status) => `'${status}'`) =>
+  db.raw(
+    `case
+      when ${ONLINE_UNTIL} < ? then ${valueOf('offline')}
+      when dispensers."lockedFlag" then ${valueOf('locked')}
+      when dispensers."openCritical" > 0 then ${valueOf('alert')}
+      when ${FUELING_UNTIL} >= ? then ${valueOf('fueling')}
+      else ${valueOf('idle')} end`,
+    [now, now],
+  );
 
-export const statusAt = (db, now) => db.raw(NAME, limitsAt(now));
-
-/** An aggregate over one site's dispensers, to be read with `unpackCounts`. */
-export const packedCountsAt = (db, now) => db.raw(PACKED_COUNTS, limitsAt(now));
-
-export function unpackCounts(packed) {
-  const counts = {};
-  for (const status of STATUSES) counts[status] = Math.floor(packed / WEIGHTS[status]) % 100;
-  return counts;
-}
+/** Until when time alone cannot change the status that a dispenser has now. Null if it never will. */
+export const statusHoldsUntil = (db, now) =>
+  db.raw(
+    `case
+      when ${FUELING_UNTIL} between ? and ${ONLINE_UNTIL} then ${FUELING_UNTIL}
+      when ${ONLINE_UNTIL} >= ? then ${ONLINE_UNTIL} end`,
+    [now, now],
+  );

@@ -1,4 +1,5 @@
 // The running totals that spare every reader a scan of the sales. Writers hold the site's lock.
+import { prepared } from '../database/prepared.js';
 import { inList, saveRows } from '../database/sql.js';
 import { sumOfTotals, Tally } from '../rules/tally.js';
 import { refusalsByArrival } from './refusedSales.js';
@@ -23,16 +24,21 @@ function siteDayRow(day, stored) {
   };
 }
 
+const storedOn = (table) =>
+  prepared((db, siteId, dates) =>
+    db(table)
+      .where({ siteId })
+      .where(inList(db, 'date', dates)),
+  );
+const siteDaysOn = storedOn('site_days');
+const gradeDaysOn = storedOn('grade_days');
+
+const byDateAndGrade = (rows) => new Map(rows.map((row) => [row.date + (row.grade ?? ''), row]));
+
 export async function applyTally(trx, { site: { id: siteId }, days }) {
   if (days.size === 0) return;
-  async function storedIn(table) {
-    const rows = await trx(table)
-      .where({ siteId })
-      .where(inList(trx, 'date', [...days.keys()]));
-    return new Map(rows.map((row) => [row.date + (row.grade ?? ''), row]));
-  }
-  const storedDays = await storedIn('site_days');
-  const storedGrades = await storedIn('grade_days');
+  const storedDays = byDateAndGrade(await siteDaysOn(trx, siteId, [...days.keys()]));
+  const storedGrades = byDateAndGrade(await gradeDaysOn(trx, siteId, [...days.keys()]));
 
   const siteDays = [];
   const gradeDays = [];

@@ -50,7 +50,14 @@ export const spanOfDays = (timeZone, from, to) => ({
   end: to ? endOfDay(timeZone, to) : Number.MAX_SAFE_INTEGER,
 });
 
-export const isoTime = (time) => (time === null ? null : new Date(time).toISOString());
+// A fleet's live times all fall within a minute or two, and `toISOString` would be the dearest part of each row.
+const isoSecond = memoize(1000, (second) => new Date(second * 1000).toISOString().slice(0, -4));
+
+export function isoTime(time) {
+  if (time === null) return null;
+  const second = Math.floor(time / 1000);
+  return `${isoSecond(second)}${String(time - second * 1000).padStart(3, '0')}Z`;
+}
 
 export function localIsoTime(timeZone, time) {
   if (time === null) return null;

@@ -1,19 +1,20 @@
-import { STATUSES, unpackCounts } from '../models/status.js';
+import { STATUSES } from '../models/status.js';
+import { unpackCounts } from '../models/statusCounts.js';
 import { fromHundredths, fromThousandths } from '../rules/decimals.js';
-import { changeOverCompletedHours, combineHours, volumeBefore } from '../rules/hours.js';
+import { changeOverCompletedHours, combineHours, runningTotals, WHOLE_DAY } from '../rules/hours.js';
 import { gatewayState } from '../rules/liveness.js';
 import { compareNames } from '../rules/names.js';
 import { endOfDay, isoTime } from '../rules/time.js';
 import { alertView } from './alerts.js';
 import { pick } from './pick.js';
 
-const NO_HOURS = Array(24).fill(0);
 const NO_CRITICAL = { open: 0, unresolved: 0, inService: 0 };
 
 const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
 
 function siteRow(day, now) {
-  const { site, clock, counts, critical, hours } = day;
+  const { site, clock, counts, critical, today } = day;
+  const { fueling, idle, offline, locked, alert } = counts;
   return {
     id: site.id,
     name: site.name,
@@ -21,12 +22,12 @@ function siteRow(day, now) {
     date: clock.date,
     utcOffset: clock.utcOffset,
     sales: site.sales ?? 0,
-    volume: fromThousandths(volumeBefore(24, hours)),
+    volume: fromThousandths(today[WHOLE_DAY]),
     amount: fromHundredths(site.amount ?? 0),
     gatewayAmount: fromThousandths(site.gatewayAmount ?? 0),
     change: changeOverCompletedHours([day]),
-    dispensers: sumOf(STATUSES, (status) => counts[status]),
-    available: counts.fueling + counts.idle - critical.inService,
+    dispensers: fueling + idle + offline + locked + alert,
+    available: fueling + idle - critical.inService,
     openCritical: critical.open,
     faults: critical.unresolved - critical.open,
     refused: site.refused ?? 0,
@@ -86,8 +87,8 @@ export function dashboardView(reading, openAlertsAnywhere, now) {
       clock: reading.clocks.get(site.timeZone),
       counts: unpackCounts(site.counts ?? 0),
       critical: criticalAt.get(site.id) ?? NO_CRITICAL,
-      hours: JSON.parse(site.hours) ?? NO_HOURS,
-      lastWeekHours: JSON.parse(site.lastWeekHours),
+      today: runningTotals(site.hours),
+      lastWeek: site.lastWeekHours && runningTotals(site.lastWeekHours),
     }));
   const rows = days.map((day) => siteRow(day, now));
   const hourly = combineHours(days);

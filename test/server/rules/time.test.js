@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
-import { datesBetween, localClock, localIsoTime, spanOfDays } from '../../../server/rules/time.js';
+import { datesBetween, isoTime, localClock, localIsoTime, spanOfDays } from '../../../server/rules/time.js';
 
 // Clocks that change at midnight or by half an hour, odd offsets, and both ends of the date line.
 const ZONES = [
@@ -22,6 +22,13 @@ test('the remembered offsets agree with the time zone database', () => {
     const local = inZone(zone, time);
     expect(localClock(zone, time)).toEqual({ date: local.toISODate(), hour: local.hour, utcOffset: local.offset });
     expect(localIsoTime(zone, time)).toBe(local.toISO());
+  });
+  fc.assert(property, { seed: 2, numRuns: 1500 });
+});
+
+test('any time is written as JavaScript writes it', () => {
+  const property = fc.property(fc.date({ noInvalidDate: true }), (date) => {
+    expect(isoTime(date.getTime())).toBe(date.toISOString());
   });
   fc.assert(property, { seed: 2, numRuns: 1500 });
 });
