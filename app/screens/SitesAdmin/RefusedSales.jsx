@@ -20,7 +20,7 @@ export function RefusedSales({ route }) {
           title={dotted(pump && `Pump ${pump}`, volume && formatVolume(volume)) || 'Unreadable sale'}
           subtitle={dotted(formatMoment(wallTime(receivedAt)), externalId)}
         >
-          <Text>{reason}</Text>
+          <Text>Reason: {reason}</Text>
         </ListRow>
       )}
       empty={

@@ -1,8 +1,13 @@
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { CORNER, GAP } from '../../../constants/layout';
 import { themedStyles, usePalette } from '../../../context/Appearance';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+
+/** For `memo`: each refresh makes every pin anew, though few of them change. */
+export const showsSamePin = ({ pin: before, ...others }, { pin: after, ...newOthers }) =>
+  shallowEqual(before, after) && shallowEqual(others, newOthers);
 
 /** A pin's face. It is our own view because Android's stock marker cannot be grey. */
 export function Pin({ pin: { icon, tone, text } }) {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
@@ -6,7 +6,7 @@ import { themedStyles, usePalette } from '../../../context/Appearance';
 import { fromPlot, spreadOnGrid, toPlot } from '../../../utils/geo';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { Pin } from './Pin';
+import { Pin, showsSamePin } from './Pin';
 
 const CELL = { width: 86, height: 72 };
 const RULING = 32;
@@ -23,9 +23,24 @@ function Ruling({ width, height }) {
   );
 }
 
+const PinCell = memo(function PinCell({ pin, column, row, width, onPress }) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      label={pin.label}
+      onPress={() => onPress(pin)}
+      style={[styles.cell, { width, left: column * width, top: row * CELL.height }]}
+    >
+      <Pin pin={pin} />
+      <Text type="tab" align="center" numberOfLines={2} allowFontScaling={false}>
+        {pin.name}
+      </Text>
+    </Tappable>
+  );
+}, showsSamePin);
+
 /** Pins to tap, each in a cell of its own. The plot grows downwards when they need the room. */
 function SpreadPins({ pins, region, size, onPinPress }) {
-  const styles = useStyles();
   const columns = Math.max(1, Math.floor(size.width / CELL.width));
   const rows = Math.max(Math.floor(size.height / CELL.height), Math.ceil(pins.length / columns));
   const cells = useMemo(() => spreadOnGrid(pins, region, columns, rows), [pins, region, columns, rows]);
@@ -34,17 +49,7 @@ function SpreadPins({ pins, region, size, onPinPress }) {
   return (
     <ScrollView contentContainerStyle={{ height: rows * CELL.height }}>
       {pins.map((pin, index) => (
-        <Tappable
-          key={pin.id}
-          label={pin.label}
-          onPress={() => onPinPress(pin)}
-          style={[styles.cell, { width, left: cells[index].column * width, top: cells[index].row * CELL.height }]}
-        >
-          <Pin pin={pin} />
-          <Text type="tab" align="center" numberOfLines={2} allowFontScaling={false}>
-            {pin.name}
-          </Text>
-        </Tappable>
+        <PinCell key={pin.id} pin={pin} {...cells[index]} width={width} onPress={onPinPress} />
       ))}
     </ScrollView>
   );

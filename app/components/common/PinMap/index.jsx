@@ -1,11 +1,11 @@
 import Constants, { ExecutionEnvironment } from 'expo-constants';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { usePalette } from '../../../context/Appearance';
 import { useSettled } from '../../../hooks/useSettled';
 import { unstack } from '../../../utils/geo';
-import { Pin } from './Pin';
+import { Pin, showsSamePin } from './Pin';
 import { PinPlot } from './PinPlot';
 
 const REDRAW_MS = 500;
@@ -17,7 +17,7 @@ const hasTiles = () =>
   Constants.executionEnvironment === ExecutionEnvironment.StoreClient ||
   Constants.expoConfig?.extra?.hasGoogleMapsKey;
 
-function PinMarker({ pin, onPress }) {
+const PinMarker = memo(function PinMarker({ pin, onPress }) {
   // Google Maps redraws a tracked marker constantly, so each is tracked only just after its face changes.
   const face = `${pin.tone} ${pin.text}`;
   const drawn = useSettled(face, REDRAW_MS, null);
@@ -32,7 +32,7 @@ function PinMarker({ pin, onPress }) {
       <Pin pin={pin} />
     </Marker>
   );
-}
+}, showsSamePin);
 
 function TileMap({ pins, region, onPinPress, onPlace }) {
   const { scheme } = usePalette();
