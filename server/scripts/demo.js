@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DateTime } from 'luxon';
 import { startServer } from '../start.js';
 import { createClient, createSite, signIn } from './apiClient.js';
-import { DEMO_SITES } from './demoSites.js';
+import { demoSitesAt } from './demoSites.js';
 import { createSimulator } from './simulator.js';
 
 const MINUTE_MS = 60_000;
@@ -17,7 +17,7 @@ const ACCOUNTS = {
 
 async function openSites(url, admin, now) {
   const sites = [];
-  for (const [index, { litresPerPump, ...fields }] of DEMO_SITES.entries()) {
+  for (const [index, { litresPerPump, ...fields }] of demoSitesAt(now()).entries()) {
     const site = await createSite(admin, fields);
     const today = DateTime.fromMillis(now(), { zone: site.timeZone }).startOf('day');
     const since = today.minus({ days: HISTORY_DAYS }).toMillis();

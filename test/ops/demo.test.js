@@ -1,9 +1,21 @@
+import { localClock } from '../../server/rules/time.js';
 import { signIn } from '../../server/scripts/apiClient.js';
 import { startDemo } from '../../server/scripts/demo.js';
+import { demoSitesAt } from '../../server/scripts/demoSites.js';
 import { launch } from './support/cli.js';
 import { afterTest, until } from './support/waiting.js';
 
-test.each(['2026-06-10T08:20:00Z', '2026-12-15T19:40:00Z'])('the Dashboard is full at once at %s', async (time) => {
+test('at any hour, summer or winter, its sites are past the morning rush and short of midnight', () => {
+  const times = [0, 6].flatMap((month) => Array.from({ length: 24 }, (_, hour) => Date.UTC(2026, month, 15, hour)));
+  const hours = times.flatMap((time) => demoSitesAt(time).map(({ timeZone }) => localClock(timeZone, time).hour));
+  expect([Math.min(...hours), Math.max(...hours)]).toEqual([11, 22]);
+});
+
+test.each([
+  ['2026-06-10T08:20:00Z', ['AUD', 'SGD']],
+  ['2026-12-15T19:40:00Z', ['EUR', 'GBP']],
+  ['2026-12-16T01:10:00Z', ['CAD', 'MXN']],
+])('the Dashboard is full at once at %s', async (time, currencies) => {
   const demo = await startDemo({ now: () => Date.parse(time), live: false });
   afterTest(demo.close);
   const admin = await signIn(demo.url, { email: demo.accounts.admin.email, password: demo.password });
@@ -11,7 +23,7 @@ test.each(['2026-06-10T08:20:00Z', '2026-12-15T19:40:00Z'])('the Dashboard is fu
   const { counts, sites, totals, alerts, hourly } = await admin.get('/dashboard');
   expect(Object.keys(counts).filter((status) => counts[status] === 0)).toEqual([]);
   expect(new Set(alerts.map(({ severity }) => severity)).size).toBeGreaterThan(1);
-  expect(totals.amounts.map(({ currency }) => currency).sort()).toEqual(['AUD', 'CAD']);
+  expect(totals.amounts.map(({ currency }) => currency).sort()).toEqual(currencies);
   expect(hourly.filter(({ lastWeekVolume }) => lastWeekVolume > 0)).toHaveLength(24);
   expect(sites).toHaveLength(5);
   for (const site of sites) {
