@@ -1,13 +1,18 @@
 import { conflict } from '../errors.js';
-import { acknowledgeAlert, alertsOpenedBetween, countAlerts, findAlert, newestAlerts } from '../models/alerts.js';
+import {
+  acknowledgeAlert,
+  alertsOpenedBetween,
+  countAlerts,
+  FEED_LIMIT,
+  findAlert,
+  newestAlerts,
+} from '../models/alerts.js';
 import { lastNumber } from '../models/counters.js';
 import { scopeOf } from '../models/scope.js';
 import { ALERTS } from '../services/wakeups.js';
 import { alertView } from '../views/alerts.js';
 import { listView } from '../views/lists.js';
 import { lockRecord, reading, writing } from './helpers.js';
-
-const FEED_LIMIT = 1000;
 
 export const list = reading(async ({ db, user, input }) => {
   const scope = await scopeOf(db, user, input.siteId);
@@ -35,7 +40,7 @@ export function feed(call) {
     const latest = await lastNumber(db, 'alerts');
     const scope = await scopeOf(db, user);
     // With no cursor, or one from beyond the end as after restoring a backup, the feed starts from now.
-    const alerts = position < latest ? await alertsOpenedBetween(db, scope, position, latest, FEED_LIMIT) : [];
+    const alerts = position < latest ? await alertsOpenedBetween(db, scope, position, latest) : [];
     position = alerts[FEED_LIMIT - 1]?.seq ?? latest;
     return { items: alerts.map(alertView), cursor: String(position) };
   });

@@ -10,13 +10,18 @@ import { gatewayCommandView } from '../views/commands.js';
 import { gatewaySiteView } from '../views/sites.js';
 import { reading } from './helpers.js';
 
+// These describe only the present, and the next heartbeat says it again, so they need not wait for the disk.
+const FLEETING = ['heartbeat', 'sale-start'];
+
 export async function postEvents({ db, siteId, input, now, wakeups }) {
   const events = input.events.map(readEvent);
-  const { results, raisedAlert } = await db.transaction(async (trx) => {
+  async function store(trx) {
     const outcome = await applyEvents({ db: trx, site: await lockSite(trx, siteId), now }, events);
     await noteGatewayCall(trx, siteId, now);
     return outcome;
-  });
+  }
+  const durable = events.some(({ type }) => !FLEETING.includes(type));
+  const { results, raisedAlert } = await db.transaction(store, { durable });
   if (raisedAlert) wakeups.announce(ALERTS);
   return { results };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import PostgresClient from 'knex/lib/dialects/postgres/index.js';
+import PostgresTransaction from 'knex/lib/dialects/postgres/execution/pg-transaction.js';
 import pg from 'pg';
 import { memoize } from '../memoize.js';
 
@@ -19,6 +20,12 @@ const connectionTo = (connectionString) => ({
   keepAliveInitialDelayMillis: 10_000,
 });
 
+class UnsyncedTransaction extends PostgresTransaction {
+  begin(connection) {
+    return this.query(connection, 'BEGIN; SET LOCAL synchronous_commit = off');
+  }
+}
+
 /** Knex's PostgreSQL client, with outages marked and PostgreSQL's side of the helpers in sql.js. */
 class Client extends PostgresClient {
   async acquireRawConnection() {
@@ -30,6 +37,10 @@ class Client extends PostgresClient {
     } catch (error) {
       throw Object.assign(error, { outage: true });
     }
+  }
+
+  transaction(work, { durable = true, ...settings }, outer) {
+    return new (durable ? PostgresTransaction : UnsyncedTransaction)(this, work, settings, outer);
   }
 
   async _query(connection, query) {

@@ -24,9 +24,15 @@ function withQuickRows(statement) {
   return { reader: true, all };
 }
 
+function setDurable(connection, durable) {
+  if (connection.durable !== durable) connection.exec(`pragma synchronous = ${durable ? 'FULL' : 'NORMAL'}`);
+  connection.durable = durable;
+}
+
 class Transaction extends SqliteTransaction {
-  // A plain BEGIN that later writes fails at once if another process wrote meanwhile. IMMEDIATE waits its turn.
   begin(connection) {
+    setDurable(connection, this.durable);
+    // A plain BEGIN that later writes fails at once if another process wrote meanwhile. IMMEDIATE waits its turn.
     return this.query(connection, this.readOnly ? 'BEGIN' : 'BEGIN IMMEDIATE');
   }
 }
@@ -37,7 +43,7 @@ class Client extends BetterSqliteClient {
     const connection = await super.acquireRawConnection();
     connection.pragma('busy_timeout = 2000');
     if (!connection.readonly) connection.pragma('journal_mode = WAL');
-    connection.pragma('synchronous = FULL');
+    setDurable(connection, true);
     connection.pragma('foreign_keys = ON');
     const prepare = connection.prepare.bind(connection);
     connection.prepare = memoize(500, (sql) => withQuickRows(prepare(sql)));
@@ -47,11 +53,12 @@ class Client extends BetterSqliteClient {
   validateConnection(connection) {
     // Knex does not roll back after a failed COMMIT.
     if (connection.inTransaction) connection.exec('ROLLBACK');
+    setDurable(connection, true);
     return connection.open;
   }
 
-  transaction(...settings) {
-    return new Transaction(this, ...settings);
+  transaction(work, { durable = true, ...settings }, outer) {
+    return Object.assign(new Transaction(this, work, settings, outer), { durable });
   }
 
   queryCompiler(builder, bindings) {

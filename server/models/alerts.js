@@ -6,6 +6,7 @@ import { within } from './scope.js';
 export const SEVERITIES = ['info', 'warning', 'critical'];
 const UNRESOLVED = ['open', 'acknowledged'];
 export const ALERT_STATES = [...UNRESOLVED, 'resolved'];
+export const FEED_LIMIT = 1000;
 
 const withSites = (db) => db('alerts').join('sites', 'sites.id', 'alerts.siteId');
 
@@ -41,13 +42,15 @@ export const unresolvedAlertsAt = (db, siteId, codes) =>
     .whereIn('state', UNRESOLVED)
     .where(inList(db, 'code', codes));
 
-export const alertsOpenedBetween = (db, scope, after, upTo, limit) =>
+export const alertsOpenedBetween = prepared((db, scope, after, upTo) =>
   described(db)
     .modify(within, scope)
     .where({ state: 'open' })
-    .whereBetween('seq', [after + 1, upTo])
+    .where('seq', '>', after)
+    .where('seq', '<=', upTo)
     .orderBy('seq')
-    .limit(limit);
+    .limit(FEED_LIMIT),
+);
 
 export const alertCountsDuring = (db, siteId, { start, end }) =>
   db('alerts')

@@ -1,4 +1,5 @@
 import { v7 as uuid } from 'uuid';
+import { prepared } from '../database/prepared.js';
 import { COMMAND_TIMEOUT } from '../rules/commands.js';
 
 export const findCommand = (db, id) => db('commands').where({ id }).first();
@@ -9,13 +10,16 @@ export const latestCommandOf = (db, dispenserId) =>
 export const isSuperseded = async (db, { dispenserId, seq }) =>
   Boolean(await db('commands').where({ dispenserId, obeyed: true }).where('seq', '>', seq).first());
 
-export const pendingCommandsAt = (db, siteId, now) =>
+const pendingSince = prepared((db, siteId, since) =>
   db('commands')
     .join('dispensers', 'dispensers.id', 'commands.dispenserId')
     .select('commands.id', 'pumpNumber', 'type', 'issuedAt')
     .where({ 'commands.siteId': siteId, state: 'pending' })
-    .where('issuedAt', '>', now - COMMAND_TIMEOUT)
-    .orderBy(['issuedAt', 'seq']);
+    .where('issuedAt', '>', since)
+    .orderBy(['issuedAt', 'seq']),
+);
+
+export const pendingCommandsAt = (db, siteId, now) => pendingSince(db, siteId, now - COMMAND_TIMEOUT);
 
 export async function insertCommand(db, fields) {
   const [command] = await db('commands').insert({ id: uuid(), state: 'pending', ...fields }, '*');

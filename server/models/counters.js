@@ -14,7 +14,6 @@ export async function takeNumbers(trx, name, count) {
   return value - count + 1;
 }
 
-export async function lastNumber(db, name) {
-  const { value } = await db('counters').where({ name }).first('value');
-  return value;
-}
+const findCounter = prepared((db, name) => db('counters').where({ name }).first('value'));
+
+export const lastNumber = async (db, name) => (await findCounter(db, name)).value;

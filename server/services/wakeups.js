@@ -44,6 +44,7 @@ export async function createWakeups({ db, databaseUrl, logger }) {
           const reply = await look(woken);
           if (reply.items.length > 0 || poll.over || closed) return reply;
           await news;
+          if (poll.over) return reply;
         }
       } finally {
         clearTimeout(timer);

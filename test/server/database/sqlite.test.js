@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { openDatabase } from '../../../server/database/index.js';
 import { refusalOf } from '../support/client.js';
-import { sale } from '../support/events.js';
+import { alert, heartbeat, sale, saleStart } from '../support/events.js';
 import { TestServer } from '../support/server.js';
 
 const dataDir = await mkdtemp(path.join(tmpdir(), 'fuel-test-'));
@@ -25,9 +25,22 @@ async function expectRecovery({ begin, end }) {
   expect((await site.row()).sales).toBe(500);
 }
 
-test('a reopened database still syncs every commit to disk', async () => {
+test('a reopened database syncs every commit to disk, but for a batch of mere heartbeats', async () => {
+  const site = await server.addSite();
   await server.restart();
-  expect((await server.db.raw('pragma synchronous'))[0].synchronous).toBe(2);
+  const connection = await server.db.client.acquireConnection();
+  await server.db.client.releaseConnection(connection);
+  const synced = [];
+  server.db.on('query', ({ sql }) => {
+    if (/^(COMMIT|update .users)/.test(sql)) synced.push(connection.pragma('synchronous', { simple: true }) === 2);
+  });
+
+  await site.send(heartbeat());
+  await site.send(heartbeat(), sale());
+  await site.send(saleStart());
+  await server.db('users').update({ theme: 'dark' });
+  await site.send(alert());
+  expect(synced).toEqual([false, true, false, true, true]);
 });
 
 test('a full database gives a 503, stores nothing, and takes the batch once there is room', () =>
