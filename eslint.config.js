@@ -6,6 +6,11 @@ const colourLiteral = {
   message: 'Take colours from the tokens in app/constants.',
 };
 
+const bareTransaction = {
+  selector: 'CallExpression[callee.property.name="transaction"]',
+  message: 'Use inTransaction or inSnapshot from server/database/sql.js.',
+};
+
 export default [
   { ignores: ['dist/', 'build/', 'data/', '.expo/'] },
   ...expo,
@@ -16,6 +21,11 @@ export default [
     },
   },
   { ignores: ['app/**', 'inputs/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['server/**'],
+    ignores: ['server/database/**'],
+    rules: { 'no-restricted-syntax': ['error', bareTransaction] },
+  },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['app/**'], ignores: ['app/constants/**'], rules: { 'no-restricted-syntax': ['error', colourLiteral] } },
   { files: ['app/**'], ignores: ['app/services/**'], rules: { 'no-restricted-imports': ['error', 'axios'] } },

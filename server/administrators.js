@@ -2,6 +2,7 @@
 import { randomBytes } from 'node:crypto';
 import * as field from '../inputs/fields.js';
 import { issueCode } from './controllers/users.js';
+import { inTransaction } from './database/sql.js';
 import { Refusal } from './errors.js';
 import { findUserByEmail, hasUsers, insertUser, lockAccounts } from './models/users.js';
 
@@ -17,7 +18,7 @@ export async function createFirstAdmin({ db, passwords, clock }, wanted = {}) {
   const email = setting('email', field.email, wanted.email || 'admin@example.com');
   const password = setting('password', field.newPassword, wanted.password || randomBytes(10).toString('hex'));
   const passwordHash = await passwords.hash(password);
-  return db.transaction(async (trx) => {
+  return inTransaction(db, async (trx) => {
     await lockAccounts(trx);
     if (await hasUsers(trx)) return undefined;
     await insertUser(trx, { email, passwordHash, role: 'admin', canControl: true }, clock());

@@ -1,6 +1,6 @@
 // How the app is running right now. None of it is stored.
 import { createSlice } from '@reduxjs/toolkit';
-import { stationApi } from '../services/endpoints';
+import { setupListeners } from '@reduxjs/toolkit/query';
 import { watchConnection, watchForeground } from '../services/deviceEvents';
 import { offlineChanged, restored } from './events';
 
@@ -19,8 +19,8 @@ export const activity = createSlice({
 /** Keeps the slice in step with the phone, until the returned function is called. */
 export function followDevice({ dispatch }) {
   // Losing the network means offline. Only an answer from the server means online again.
-  const stopConnection = watchConnection((connected) =>
-    dispatch(connected ? stationApi.internalActions.onOnline() : offlineChanged(true)),
+  const stopConnection = setupListeners(dispatch, (_, { onOnline }) =>
+    watchConnection((connected) => dispatch(connected ? onOnline() : offlineChanged(true))),
   );
   const stopForeground = watchForeground((foreground) => dispatch(activity.actions.foregroundChanged(foreground)));
   return () => {

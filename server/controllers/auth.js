@@ -1,3 +1,4 @@
+import { inTransaction } from '../database/sql.js';
 import { invalid, noAccess, unauthorized } from '../errors.js';
 import { hasSites } from '../middleware/callers.js';
 import { audit } from '../models/audit.js';
@@ -15,7 +16,7 @@ export async function signIn({ db, now, input: { email, password }, address, pas
   });
   if (!account) throw wrongCredentials();
 
-  return db.transaction(async (trx) => {
+  return inTransaction(db, async (trx) => {
     // The password may have been replaced while it was being checked.
     const { passwordHash } = await users.lockUser(trx, account.id);
     if (passwordHash !== account.passwordHash) throw wrongCredentials();
@@ -37,7 +38,7 @@ export async function forgot({ db, now, input }) {
 /** Sets a user's new password and ends their other sessions, unless `proof` has been used or replaced meanwhile. */
 async function setPassword({ db, now, input, passwords }, user, proof) {
   const passwordHash = await passwords.hash(input.password);
-  return db.transaction(async (trx) => {
+  return inTransaction(db, async (trx) => {
     if (!(await users.replacePassword(trx, user.id, proof, passwordHash))) return false;
     await endSessionsOf(trx, user.id, user.sessionId);
     await audit({ db: trx, user, now }, 'user_password', user.id, { email: user.email });

@@ -1,3 +1,4 @@
+import { inTransaction } from '../database/sql.js';
 import { applyEvents } from '../ingest/index.js';
 import { readEvent } from '../inputs/events.js';
 import { pendingCommandsAt } from '../models/commands.js';
@@ -21,7 +22,7 @@ export async function postEvents({ db, siteId, input, now, wakeups }) {
     return outcome;
   }
   const durable = events.some(({ type }) => !FLEETING.includes(type));
-  const { results, raisedAlert } = await db.transaction(store, { durable });
+  const { results, raisedAlert } = await inTransaction(db, store, { durable });
   if (raisedAlert) wakeups.announce(ALERTS);
   return { results };
 }

@@ -1,4 +1,4 @@
-import { inSnapshot } from '../database/sql.js';
+import { inSnapshot, inTransaction } from '../database/sql.js';
 import { found, invalid } from '../errors.js';
 import { checkRecord } from '../models/scope.js';
 import { lockSite } from '../models/sites.js';
@@ -7,7 +7,7 @@ import { lockSite } from '../models/sites.js';
 export const reading = (controller) => (call) => inSnapshot(call.db, (db) => controller({ ...call, db }));
 
 /** Gives a controller a transaction as its `db`. The reply is sent after the commit, and a refusal undoes it all. */
-export const writing = (controller) => (call) => call.db.transaction((db) => controller({ ...call, db }));
+export const writing = (controller) => (call) => inTransaction(call.db, (db) => controller({ ...call, db }));
 
 /** The fields of `input` that differ from `current`, each as `{ from, to }`, or null if none does. */
 export function changesTo(current, input) {

@@ -1,4 +1,4 @@
-import { prepared } from '../database/prepared.js';
+import { prepared, UNBOUND } from '../database/prepared.js';
 import { inList, saveRows } from '../database/sql.js';
 import { takeNumbers } from './counters.js';
 import { within } from './scope.js';
@@ -49,7 +49,7 @@ export const alertsOpenedBetween = prepared((db, scope, after, upTo) =>
     .where('seq', '>', after)
     .where('seq', '<=', upTo)
     .orderBy('seq')
-    .limit(FEED_LIMIT),
+    .limit(FEED_LIMIT, UNBOUND),
 );
 
 export const alertCountsDuring = (db, siteId, { start, end }) =>

@@ -1,4 +1,4 @@
-import { prepared } from '../database/prepared.js';
+import { prepared, UNBOUND } from '../database/prepared.js';
 import { inList } from '../database/sql.js';
 import { addDays, localClock } from '../rules/time.js';
 import { countOpenAlerts, newestAlerts } from './alerts.js';
@@ -37,7 +37,7 @@ const criticalBySite = prepared((db, scope, now) =>
 
 const newestCritical = prepared((db, scope, state) => newestAlerts(db, scope, { state, severity: 'critical' }).first());
 
-const newestOpen = prepared((db, scope) => newestAlerts(db, scope, { state: 'open' }).limit(NEWEST_ALERTS));
+const newestOpen = prepared((db, scope) => newestAlerts(db, scope, { state: 'open' }).limit(NEWEST_ALERTS, UNBOUND));
 
 /** All that the Dashboard is made from. None of it reads a sale or a resolved alert. */
 export async function readDashboard(db, scope, now) {

@@ -1,5 +1,5 @@
 import { v7 as uuid } from 'uuid';
-import { countOf, pageOf, saveRows } from '../database/sql.js';
+import { countOf, inTransaction, pageOf, saveRows } from '../database/sql.js';
 import { siteIdsWithin } from './scope.js';
 import { listAllSites } from './sites.js';
 
@@ -56,7 +56,7 @@ export async function claimReport(db, now, leaseEndsAt) {
 export const updateClaimed = (db, report, changes) => asClaimed(db, report).update(changes);
 
 export const finishReport = (db, report, { summary, gzippedCsv }) =>
-  db.transaction(async (trx) => {
+  inTransaction(db, async (trx) => {
     if (!(await updateClaimed(trx, report, { state: 'ready', summary: JSON.stringify(summary) }))) return;
     await trx('report_files').insert({ reportId: report.id, gzippedCsv: Buffer.from(gzippedCsv) });
   });

@@ -1,5 +1,5 @@
 import { v7 as uuid } from 'uuid';
-import { prepared } from '../database/prepared.js';
+import { prepared, UNBOUND } from '../database/prepared.js';
 import { DAY } from '../rules/time.js';
 import { siteIdsWithin } from './scope.js';
 
@@ -12,7 +12,7 @@ export async function readSigningSecret(db) {
 
 /** The user behind a session as they are now, with `anySiteId` null if none of their sites is in use. */
 export const findSessionUser = prepared((db, sessionId) => {
-  const anySiteId = siteIdsWithin(db, { operatorId: db.ref('users.id') }).limit(1);
+  const anySiteId = siteIdsWithin(db, { operatorId: db.ref('users.id') }).limit(1, UNBOUND);
   return db('sessions')
     .join('users', 'users.id', 'sessions.userId')
     .where('sessions.id', sessionId)

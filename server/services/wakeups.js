@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { listenToServers, notifyServers } from '../database/postgres.js';
+import { listenToServers, notifyServers } from '../database/otherServers.js';
 
 export const ALERTS = 'alerts';
 export const commandsAt = (siteId) => `commands:${siteId}`;

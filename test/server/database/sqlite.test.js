@@ -51,7 +51,6 @@ test('a full database gives a 503, stores nothing, and takes the batch once ther
 
 test('a database that another program has locked gives a 503 until it lets go', async () => {
   const other = openDatabase({ dataDir });
-  let held;
-  await expectRecovery({ begin: async () => (held = await other.transaction()), end: () => held.commit() });
+  await expectRecovery({ begin: () => other.raw('begin immediate'), end: () => other.raw('commit') });
   await other.destroy();
 });
