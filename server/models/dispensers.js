@@ -1,8 +1,8 @@
 import { v7 as uuid } from 'uuid';
+import { searchKey } from '../../inputs/searchKey.js';
 import { prepared } from '../database/prepared.js';
 import { listOf, saveRows } from '../database/sql.js';
 import { NO_LIVE_SALE } from '../rules/liveness.js';
-import { searchKey } from '../rules/names.js';
 import { within } from './scope.js';
 import { bySiteName } from './sites.js';
 import { statusAt } from './status.js';

@@ -30,6 +30,9 @@ test('the list is by site name and pump number, and can be filtered and cut', as
 test.each([
   ['Trụ Đông', 'TRỤ đô'],
   ['Trụ Đông', 'trụ'.normalize('NFD')],
+  ['Trụ Đông', 'tru dong'],
+  ['Lane 2', 'lane2'],
+  ['Lane 2', ' lane   2 '],
   ['Straße', 'STRASSE'],
   ['İzmir', 'izm'],
   ['100% bio', '%'],
