@@ -58,10 +58,10 @@ test('a tap, a side drag or an arrow key reads any hour', async ({ page, phone }
   const { y } = await middleOf(page.getByRole('slider'));
   const six = { x: (await middleOf(page.getByRole('slider').getByText('06:00'))).x, y };
   await page.touchscreen.tap(six.x, y);
-  await expect(phone.part('hourly')).toContainText('06:00–07:0080.00 LLast week70.00 L');
+  await expect(phone.part('hourly')).toContainText('06:00–07:0080.00 L06:00 last week70.00 L');
 
   await swipe(page, six, { x: 370, y });
-  await expect(phone.part('hourly')).toContainText('23:00–24:00Not reachedLast week11.00 L');
+  await expect(phone.part('hourly')).toContainText('23:00–24:00Not reached23:00 last week11.00 L');
   await swipe(page, six, { x: 20, y });
   await expect(phone.part('chosen-hour')).toHaveText('00:00–01:000.00 L');
   await page.getByRole('slider').press('ArrowRight');

@@ -47,7 +47,7 @@ test('the top line follows the worst problem, leads to it, and is absent when al
   await expect(phone.part('condition')).toContainText(/Locked.*Fault not cleared.*Locked at the site/);
   await phone.tap(/^Acknowledge Leak/, 'Acknowledge', 'Back');
 
-  await expect(problem).toContainText(/1 silent gateway.*Last heard 1 min agoRing Road/);
+  await expect(problem).toContainText(/1 silent gateway.*Went silent 1 min agoRing Road/);
   await problem.click();
   await expect(phone.part('dispenser-row')).toHaveText([/Offline.*Ring Road/]);
   await other.beat();
@@ -58,6 +58,16 @@ test('the top line follows the worst problem, leads to it, and is absent when al
   await site.send({ type: 'alert-resolved', pump: 1, code: 'Leak detected' });
   await phone.wait();
   await expect(problem).toHaveCount(0);
+});
+
+test('it is not all clear while a gateway is silent', async ({ phone, station }) => {
+  const site = await station.site('Harbour Road');
+  await phone.signIn();
+  await phone.wait(100);
+  await expect(phone.part('newest-alerts')).toContainText('No open alerts1 silent gateway cannot send alerts.');
+  await site.beat();
+  await phone.wait();
+  await expect(phone.text('All clear')).toBeVisible();
 });
 
 test('a flood of warnings does not hide older critical alerts', async ({ phone, station }) => {

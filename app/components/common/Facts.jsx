@@ -9,7 +9,7 @@ export function Facts({ of: facts }) {
       {Object.entries(facts).map(([label, value]) => (
         <Across key={label} spread wrap gap="gutter" accessible testID={`fact-${label}`} style={styles.fact}>
           <Text tone="muted">{label}</Text>
-          <Text type="medium" selectable>
+          <Text type="medium" align="right" selectable style={styles.value}>
             {value ?? 'Not reported'}
           </Text>
         </Across>
@@ -18,4 +18,4 @@ export function Facts({ of: facts }) {
   );
 }
 
-const styles = StyleSheet.create({ fact: { rowGap: 0 } });
+const styles = StyleSheet.create({ fact: { rowGap: 0 }, value: { marginLeft: 'auto' } });

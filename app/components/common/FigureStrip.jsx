@@ -27,5 +27,5 @@ export function FigureStrip({ children }) {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.medium },
-  figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  figure: { minWidth: '47%', maxWidth: '100%' },
 });

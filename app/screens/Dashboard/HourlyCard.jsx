@@ -27,7 +27,10 @@ export const HourlyCard = memo(function HourlyCard({ hourly, partialHours, volum
           label={partial ? `${formatHour(chosen.hour)}, partial` : hourSpan(chosen.hour)}
           value={hourVolume(chosen)}
         />
-        <Figure label="Last week" value={chosen.lastWeekVolume ? formatVolume(chosen.lastWeekVolume) : 'No sales'} />
+        <Figure
+          label={`${formatHour(chosen.hour)} last week`}
+          value={chosen.lastWeekVolume ? formatVolume(chosen.lastWeekVolume) : 'No sales'}
+        />
       </FigureStrip>
       <HourlyChart
         hourly={hourly}

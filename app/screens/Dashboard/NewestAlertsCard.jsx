@@ -12,14 +12,20 @@ import { UNCLEARED_FAULT } from '../../constants/vocabulary';
 import { useOpen } from '../../hooks/useOpen';
 import { countOf, formatNumber } from '../../utils/figures';
 
-function NoneOpen({ faults }) {
-  if (faults === 0) return <EmptyState icon="check-circle" tone="green" title="All clear" advice="No open alerts." />;
-  return (
+/** With nothing open, it is still not all clear while a fault lasts or a site cannot be heard. */
+function NoneOpen({ faults, silent }) {
+  const doubts = [
+    faults && `${countOf(faults, 'acknowledged fault is', 'acknowledged faults are')} still to be cleared.`,
+    silent && `${countOf(silent, 'silent gateway')} cannot send alerts.`,
+  ].filter(Boolean);
+  return doubts.length === 0 ? (
+    <EmptyState icon="check-circle" tone="green" title="All clear" advice="No open alerts." />
+  ) : (
     <EmptyState
-      icon={UNCLEARED_FAULT.icon}
+      icon={faults ? UNCLEARED_FAULT.icon : 'radio'}
       tone="amber"
       title="No open alerts"
-      advice={`${countOf(faults, 'acknowledged fault is', 'acknowledged faults are')} still to be cleared.`}
+      advice={doubts.join(' ')}
     />
   );
 }
@@ -28,6 +34,7 @@ export const NewestAlertsCard = memo(function NewestAlertsCard({
   alerts,
   openAlerts: { total, critical },
   faults,
+  silent,
   site,
   onAcknowledge,
 }) {
@@ -51,7 +58,7 @@ export const NewestAlertsCard = memo(function NewestAlertsCard({
       {alerts.map((alert) => (
         <AlertRow key={alert.id} alert={alert} onOpen={open.dispenser} onAcknowledge={onAcknowledge} />
       ))}
-      {total === 0 && <NoneOpen faults={faults} />}
+      {total === 0 && <NoneOpen faults={faults} silent={silent} />}
     </Card>
   );
 });

@@ -60,7 +60,7 @@ export const ProblemLine = memo(function ProblemLine({ problem, site }) {
           {problem.count > 1 && problem.message && 'Latest: '}
           {problem.message ?? (
             <>
-              Last heard <Age time={problem.since} />
+              Went silent <Age time={problem.since} />
             </>
           )}
         </Text>

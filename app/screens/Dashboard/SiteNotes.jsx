@@ -69,17 +69,19 @@ export function SiteCaveats({ site, style }) {
   );
 }
 
+export const silentGateways = (sites) => sites.filter(({ gateway }) => gateway === 'silent').length;
+
 /** Why the overall total may be wrong, since the sites concerned may not be among those shown. */
 export function FleetCaveats({ sites }) {
   const doubts = [
-    [sites.filter(({ gateway }) => gateway === 'silent').length, 'silent gateway'],
+    [silentGateways(sites), 'silent gateway'],
     [sumOf(sites, 'refused'), ...REFUSED],
     [sumOf(sites, 'mismatches'), ...MISMATCHES],
   ].filter(([count]) => count > 0);
   if (doubts.length === 0) return null;
   return (
     <Text type="label" tone="amber">
-      May differ from the tills: {doubts.map((doubt) => countOf(...doubt)).join(', ')}
+      May differ from the tills: {doubts.map((doubt) => countOf(...doubt).replace(' ', '\u00a0')).join(', ')}
     </Text>
   );
 }

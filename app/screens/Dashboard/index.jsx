@@ -12,6 +12,7 @@ import { HourlyCard } from './HourlyCard';
 import { NewestAlertsCard } from './NewestAlertsCard';
 import { NoDispensers } from './NoDispensers';
 import { ProblemLine } from './ProblemLine';
+import { silentGateways } from './SiteNotes';
 import { SiteTotalsCard } from './SiteTotalsCard';
 import { Skeleton } from './Skeleton';
 import { StatusCard } from './StatusCard';
@@ -68,6 +69,7 @@ export function Dashboard() {
           <NewestAlertsCard
             {...{ alerts, openAlerts, site }}
             faults={sumOf(sites, 'faults')}
+            silent={silentGateways(sites)}
             onAcknowledge={setAcknowledging}
           />
           <HourlyCard {...{ hourly, partialHours, manyClocks, pastDay }} volume={totals.volume} />
