@@ -20,6 +20,7 @@ test("a site's marker opens into its dispensers, whose card leads to the dispens
   await signIn();
   await tap('Map');
   expect(screen.getByTestId('pin')).toHaveStyle({ backgroundColor: PALETTES.light.red.text });
+  expect(screen.getByText('1/3')).toBeOnTheScreen();
   await tap('Harbour Road, 1 alert, 2 idle');
   expect(screen.getByLabelText('Pump 1, idle')).toHaveProp('coordinate', { latitude: 53.5, longitude: 9.9 });
   await tap('Pump 1, idle', 'Pump 1');
