@@ -31,6 +31,8 @@ export const notifier = {
     await Notifications.scheduleNotificationAsync({ content: { title, body, data, sound: true }, trigger });
   },
 
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
   /** Calls `handler` with the data of each tapped notification, the one that started the app included. */
   onTap(handler) {
     function take(response) {

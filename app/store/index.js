@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { stationApi } from '../services/endpoints';
+import { notifier } from '../services/notifier';
 import { removeReportFiles } from '../services/reportFile';
 import { activity } from './activity';
 import { device } from './device';
@@ -15,6 +16,7 @@ export function createStore() {
     effect(_, { dispatch }) {
       dispatch(stationApi.util.resetApiState());
       removeReportFiles();
+      notifier.dismissAll();
     },
   });
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Directory } from 'expo-file-system';
+import { dismissAllNotificationsAsync } from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { Appearance } from 'react-native';
 import { MAX_CACHE_CHARACTERS } from '../../../app/store/disk';
@@ -33,7 +34,7 @@ test('the cache stays within its bound, and still opens the Dashboard offline', 
   expect(screen.getByText(/^Offline — data from/)).toBeOnTheScreen();
 });
 
-test('a 401 clears the token, the cache and downloaded reports', async () => {
+test('a 401 clears the token, the cache, downloaded reports and notifications', async () => {
   await signIn();
   server.replies['GET /dashboard'] = refuse(401, 'Sign in again.');
   await wait(6);
@@ -41,6 +42,7 @@ test('a 401 clears the token, the cache and downloaded reports', async () => {
   expect(await SecureStore.getItemAsync('session-token')).toBeNull();
   expect(await stored()).not.toMatch(/Harbour Road|admin@/);
   expect(Directory.prototype.delete).toHaveBeenCalled();
+  expect(dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test('a reply that comes after signing out is not kept', async () => {
