@@ -37,14 +37,14 @@ function inviteOperators(url, admin, sites, password) {
 }
 
 /** Lasting trouble, so that every status and severity shows whenever the demo starts. */
-async function stageTrouble(admin, [lakeshore, oakville, hamilton, fremantle, swanValley], time) {
-  fremantle.simulator.raise(3, 'SUMP_LEAK');
-  lakeshore.simulator.raise(2, 'CARD_READER', time - 20 * MINUTE_MS);
-  swanValley.simulator.raise(1, 'PAPER_LOW', time - 95 * MINUTE_MS);
-  hamilton.simulator.setOffline(4);
-  oakville.simulator.setOffline(2, false);
-  await oakville.simulator.step();
-  await admin.post(`/dispensers/${oakville.dispensers[1].id}/commands`, { type: 'lock', reason: 'Hose replacement' });
+async function stageTrouble(admin, [ringRoad, northgate, marketStreet, airportWay, westpark], time) {
+  airportWay.simulator.raise(3, 'SUMP_LEAK');
+  ringRoad.simulator.raise(2, 'CARD_READER', time - 20 * MINUTE_MS);
+  westpark.simulator.raise(1, 'PAPER_LOW', time - 95 * MINUTE_MS);
+  marketStreet.simulator.setOffline(4);
+  northgate.simulator.setOffline(2, false);
+  await northgate.simulator.step();
+  await admin.post(`/dispensers/${northgate.dispensers[1].id}/commands`, { type: 'lock', reason: 'Hose replacement' });
 }
 
 /**
