@@ -42,12 +42,6 @@ export async function countOf(query) {
   return count;
 }
 
-/** The query's first `limit` rows, or all of them, and how many there are in all. */
-export async function listOf(query, limit) {
-  const items = await (limit ? query.clone().limit(limit) : query);
-  return { items, total: items.length === limit ? await countOf(query) : items.length };
-}
-
 export async function pageOf(query, page) {
   const total = await countOf(query);
   return { items: await query.limit(PAGE_SIZE).offset((page - 1) * PAGE_SIZE), total };

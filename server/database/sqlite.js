@@ -10,10 +10,17 @@ const statementsOn = new WeakMap();
 
 export const databaseFile = (dataDir) => path.resolve(dataDir, 'fuel-pump-monitoring.sqlite');
 
+/** The driver gives rows as arrays so much faster than as objects that it pays to keep their columns' `names` here. */
+function prepare(connection, sql) {
+  const statement = connection.prepare(sql);
+  if (!statement.reader) return { statement };
+  return { statement: statement.raw(), names: statement.columns().map(({ name }) => name) };
+}
+
 function setUp(connection, done) {
   connection.exec(`pragma busy_timeout = 2000; pragma foreign_keys = ON`);
   if (!connection.readonly) connection.exec(`pragma journal_mode = WAL; ${SYNC_EACH_COMMIT}`);
-  const statementFor = memoize(500, (sql) => connection.prepare(sql));
+  const statementFor = memoize(500, (sql) => prepare(connection, sql));
   statementsOn.set(connection, statementFor);
   done();
 }
@@ -67,13 +74,9 @@ function bindable(value) {
 }
 
 export function runPrepared(connection, sql, values) {
-  const statement = statementsOn.get(connection)(sql);
-  if (!statement.reader) return void statement.run(values.map(bindable));
-
-  // The driver gives rows as arrays so much faster than as objects that it pays to name their columns here.
-  const rows = statement.raw().all(values.map(bindable));
-  const names = rows.length > 0 && statement.columns().map(({ name }) => name);
-  return rows.map((cells) => {
+  const { statement, names } = statementsOn.get(connection)(sql);
+  if (!names) return void statement.run(values.map(bindable));
+  return statement.all(values.map(bindable)).map((cells) => {
     const row = {};
     for (let index = 0; index < names.length; index += 1) row[names[index]] = cells[index];
     return row;
@@ -82,7 +85,7 @@ export function runPrepared(connection, sql, values) {
 
 export function insertMany(connection, { table, columns, columnList, onConflict }, rows) {
   const sql = `insert into ${table} (${columnList}) values (${columns.map(() => '?')}) ${onConflict}`;
-  const statement = statementsOn.get(connection)(sql);
+  const { statement } = statementsOn.get(connection)(sql);
   for (const row of rows) statement.run(...columns.map((name) => bindable(row[name])));
 }
 

@@ -1,7 +1,7 @@
 import { v7 as uuid } from 'uuid';
 import { searchKey } from '../../inputs/searchKey.js';
 import { prepared } from '../database/prepared.js';
-import { listOf, saveRows } from '../database/sql.js';
+import { countOf, saveRows } from '../database/sql.js';
 import { NO_LIVE_SALE } from '../rules/liveness.js';
 import { within } from './scope.js';
 import { bySiteName } from './sites.js';
@@ -24,7 +24,7 @@ export const findPump = (db, siteId, pumpNumber) => db('dispensers').where({ sit
 
 export const dispensersAt = prepared((db, siteId) => db('dispensers').where({ siteId }).orderBy('pumpNumber'));
 
-export function listDispensers(db, scope, { status, search, located, limit }, now) {
+function matching(db, scope, { status, pattern, located }, now) {
   const query = withStatus(db, now)
     .select(...LISTED.map((column) => `dispensers.${column}`), 'saleSeenAt', 'saleVolume', 'saleAmount')
     .select('unresolvedCritical')
@@ -32,10 +32,19 @@ export function listDispensers(db, scope, { status, search, located, limit }, no
     .modify(bySiteName)
     .orderBy('pumpNumber');
   if (status) query.where(statusAt(db, now), status);
-  if (search) query.whereRaw(`"searchName" like ? escape '!'`, `%${searchKey(search).replace(/[!%_]/g, '!$&')}%`);
-  if (located === true) query.whereNotNull('dispensers.lat');
+  if (pattern) query.whereRaw(`"searchName" like ? escape '!'`, pattern);
+  if (located) query.whereNotNull('dispensers.lat');
   if (located === false) query.whereNull('dispensers.lat');
-  return listOf(query, limit);
+  return query;
+}
+
+const allMatching = prepared(matching);
+
+export async function listDispensers(db, scope, { search, limit, ...others }, now) {
+  const filters = { ...others, pattern: search && `%${searchKey(search).replace(/[!%_]/g, '!$&')}%` };
+  const query = () => matching(db, scope, filters, now);
+  const items = await (limit ? query().limit(limit) : allMatching(db, scope, filters, now));
+  return { items, total: items.length === limit ? await countOf(query()) : items.length };
 }
 
 /** Each site's located dispensers as one point, with their counts by status. */

@@ -75,8 +75,9 @@ export async function rebuildTotals(trx, siteId) {
   await applyTally(trx, tally);
 }
 
-export const gradeTotals = (db, siteId, from, to) =>
-  db('grade_days').where({ siteId }).whereBetween('date', [from, to]).where('sales', '>', 0);
+export const gradeTotals = prepared((db, siteId, from, to) =>
+  db('grade_days').where({ siteId }).whereBetween('date', [from, to]).where('sales', '>', 0),
+);
 
 export const gradesSold = (db, scope) =>
   db('site_grades').whereIn('siteId', siteIdsWithin(db, scope)).distinct().pluck('grade');
