@@ -24,7 +24,7 @@ const queue = writing(async (call) => {
     throw tooMany(`You have ${MAX_UNFINISHED} reports waiting. Try again when one is ready.`);
   }
   const report = await findReport(db, await insertReport(db, { ...input, createdBy: user.id, createdAt: now }, scope));
-  await audit(call, 'report', report.id, { ...input, siteName: report.siteName });
+  await audit(call, 'report', report.id, { ...input, siteName: report.siteName, siteCount: report.siteCount });
   return report;
 });
 

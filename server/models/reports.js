@@ -7,11 +7,11 @@ const UNFINISHED = ['queued', 'running'];
 
 /** The reports all of whose sites are in a user's whole scope. Administrators see every one. */
 function reportsWithin(db, scope) {
+  const covered = () => db('report_sites').where('reportId', db.ref('reports.id'));
   const query = db('reports')
     .leftJoin('sites as chosen', 'chosen.id', 'reports.siteId')
-    .select('reports.*', { siteName: 'chosen.name' });
+    .select('reports.*', { siteName: 'chosen.name', siteCount: covered().count('*') });
   if (!scope.operatorId) return query;
-  const covered = () => db('report_sites').where('reportId', db.ref('reports.id'));
   return query.whereExists(covered()).whereNotExists(covered().whereNotIn('siteId', siteIdsWithin(db, scope)));
 }
 

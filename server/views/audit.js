@@ -35,6 +35,8 @@ function edit(thing, { archived, disabled, ...changes }) {
 
 const pump = ({ name, siteName }) => `${name} at ${siteName}`;
 
+const sites = (count) => (count === 1 ? '1 site' : `${count} sites`);
+
 const commandWords = (type) => ({
   [type]: (detail) => `Asked to ${type} ${pump(detail)}`,
   [`${type}_failed`]: (detail) => `${pump(detail)} failed to ${type}`,
@@ -56,8 +58,8 @@ const WORDS = {
   user_edit: ({ email, changes }) => edit(email, changes),
   user_code: ({ email }) => `Issued a sign-in code for ${email}`,
   user_password: ({ email }) => `Set a new password for ${email}`,
-  report: ({ type, siteName, from, to }) =>
-    `Generated ${REPORT_NAMES[type]} for ${siteName ?? 'all sites'}, ${from} to ${to}`,
+  report: ({ type, siteName, siteCount, from, to }) =>
+    `Generated ${REPORT_NAMES[type]} for ${siteName ?? sites(siteCount)}, ${from} to ${to}`,
 };
 
 export function auditView(event) {

@@ -4,7 +4,7 @@ import { pick } from './pick.js';
 export const fileNameOf = ({ type, from, to }) => `${type.replace('_', '-')}-${from}-to-${to}.csv`;
 
 export const listedReportView = (report) => ({
-  ...pick(report, ['id', 'type', 'siteId', 'siteName', 'from', 'to', 'state', 'createdBy']),
+  ...pick(report, ['id', 'type', 'siteId', 'siteName', 'siteCount', 'from', 'to', 'state', 'createdBy']),
   summary: null,
   fileUrl: report.state === 'ready' ? `/api/reports/${report.id}/file` : null,
   fileName: fileNameOf(report),

@@ -1,3 +1,4 @@
+import { countOf } from '../../utils/figures';
 import { formatSpan } from '../../utils/times';
 import { dotted } from '../../utils/words';
 
@@ -14,4 +15,5 @@ export const REPORT_STATES = {
   failed: { word: 'Failed', icon: 'x', tone: 'red' },
 };
 
-export const coverageOf = ({ siteName, from, to }) => dotted(siteName ?? 'All sites', formatSpan(from, to));
+export const coverageOf = ({ siteName, siteCount, from, to }) =>
+  dotted(siteName ?? countOf(siteCount, 'site'), formatSpan(from, to));

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { callsTo, server, signIn, tap, wait } from '../support/phone';
 import { list } from '../support/replies';
 
-const queued = { id: 'r1', type: 'sales_summary', from: '2026-06-10', to: '2026-06-10', state: 'queued' };
+const queued = { id: 'r1', type: 'sales_summary', siteCount: 2, from: '2026-06-10', to: '2026-06-10', state: 'queued' };
 const ready = {
   ...queued,
   state: 'ready',
@@ -33,7 +33,12 @@ test("the platform's date picker sets the range", async () => {
   act(() => picker.onValueChange({}, new Date(2026, 5, 1, 23, 59)));
   if (Platform.OS === 'ios') await tap('Done');
   await tap('Generate report');
-  expect(callsTo('POST /reports')[0].body).toEqual({ type: 'sales_summary', from: '2026-06-01', to: '2026-06-10' });
+  expect(callsTo('POST /reports')[0].body).toEqual({
+    type: 'sales_summary',
+    siteCount: 2,
+    from: '2026-06-01',
+    to: '2026-06-10',
+  });
 });
 
 test('a report is polled until ready, then downloaded with the token and shared', async () => {

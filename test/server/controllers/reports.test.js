@@ -125,6 +125,8 @@ test('a report is open only to those who may see all of its sites, even its auth
   const operator = await server.addUser(sites.slice(0, 2));
   const [own, everything] = [await server.report({}, operator), await server.report()];
   expect([own.summary.sales, everything.summary.sales]).toEqual([2, 3]);
+  expect([own.siteCount, everything.siteCount]).toEqual([2, 3]);
+  expect((await server.admin.get('/audit')).items[1].summary).toContain('a sales summary for 2 sites');
   expect(await operator.get('/reports')).toMatchObject({ total: 1, items: [{ id: own.id }] });
   expect((await download(everything, operator)).status).toBe(403);
 
