@@ -4,7 +4,7 @@ import * as field from './fields.js';
 
 export const MAX_NOZZLES = 8;
 export const MAX_TRANSACTION_DAYS = 92;
-export const MAX_REPORT_DAYS = 366;
+const MAX_REPORT_DAYS = 366;
 
 export const coordinates = z.object({ lat: field.degrees(90), lng: field.degrees(180) });
 const position = { lat: field.optional(coordinates.shape.lat), lng: field.optional(coordinates.shape.lng) };

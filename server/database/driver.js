@@ -8,11 +8,11 @@ export const dialectOf = (db) => (db.client.dialect === 'postgresql' ? postgres 
 /** Notes on a query's error whether it was an outage, while it is still known to have come from the database. */
 export const markOutage = (db, error) => Object.assign(error, { outage: dialectOf(db).isOutage(error) });
 
-/** Lends `use` the driver's own connection: a transaction's, or else one from the pool. */
-export async function withConnection(db, use) {
+/** Lends `work` the driver's own connection: a transaction's, or else one from the pool. */
+export async function withConnection(db, work) {
   const connection = await db.client.acquireConnection();
   try {
-    return await use(connection);
+    return await work(connection);
   } finally {
     await db.client.releaseConnection(connection);
   }

@@ -1,7 +1,7 @@
 const TIMEOUT_MS = 60_000;
 
 /** The server answered, and said no. */
-export class Refusal extends Error {
+class Refusal extends Error {
   constructor(status, message) {
     super(message);
     this.status = status;

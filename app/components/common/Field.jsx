@@ -57,6 +57,12 @@ export function TextField({ form, name, label, hint, kind, last = false, ...prop
   );
 }
 
+export function NewPasswordField({ form }) {
+  return (
+    <TextField form={form} name="password" label="New password" hint="At least 8 characters." kind="newPassword" last />
+  );
+}
+
 export function PillsField({ form, name, label, options }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (

@@ -1,5 +1,5 @@
 import { passwordForm } from '../../../inputs/forms';
-import { TextField } from '../../components/common/Field';
+import { NewPasswordField, TextField } from '../../components/common/Field';
 import { FormScreen } from '../../components/common/FormScreen';
 import { Notice } from '../../components/common/Notice';
 import { useServerForm } from '../../hooks/useServerForm';
@@ -25,14 +25,7 @@ export function OwnPassword() {
       }
     >
       <TextField form={form} name="currentPassword" label="Current password" kind="password" />
-      <TextField
-        form={form}
-        name="password"
-        label="New password"
-        hint="At least 8 characters."
-        kind="newPassword"
-        last
-      />
+      <NewPasswordField form={form} />
     </FormScreen>
   );
 }

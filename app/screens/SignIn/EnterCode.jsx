@@ -1,5 +1,5 @@
 import { redeemForm } from '../../../inputs/forms';
-import { TextField } from '../../components/common/Field';
+import { NewPasswordField, TextField } from '../../components/common/Field';
 import { Notice } from '../../components/common/Notice';
 import { DetailScreen } from '../../components/common/Screen';
 import { Scroller } from '../../components/common/Scroller';
@@ -34,14 +34,7 @@ export function EnterCode({ navigation, route: { params } }) {
           autoCorrect={false}
           autoComplete="one-time-code"
         />
-        <TextField
-          form={form}
-          name="password"
-          label="New password"
-          hint="At least 8 characters."
-          kind="newPassword"
-          last
-        />
+        <NewPasswordField form={form} />
         <Submit form={form} title="Set password" />
       </Scroller>
     </DetailScreen>

@@ -61,7 +61,7 @@ export async function tap(...names) {
   }
 }
 
-export async function launch() {
+async function launch() {
   render(<Console store={createStore()} />);
   await wait();
 }

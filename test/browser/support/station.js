@@ -4,7 +4,7 @@ import { createClient, createSite, signIn } from '../../../server/scripts/apiCli
 import { startServer } from '../../../server/start.js';
 
 /** A Wednesday: 15:30 in Berlin, where the sites are, and 09:30 on the phone. */
-export const START = Date.parse('2026-06-10T13:30:00Z');
+const START = Date.parse('2026-06-10T13:30:00Z');
 export const PASSWORD = 'forecourt test';
 export const ADMIN = 'admin@example.com';
 
