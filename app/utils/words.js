@@ -7,7 +7,7 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 export const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
 /** True when every typed word is in `text`. */
-export function matchesSearch(text, typed) {
+export function holdsEveryWord(text, typed) {
   const searched = searchKey(text);
   return typed.split(/\s+/).every((word) => searched.includes(searchKey(word)));
 }

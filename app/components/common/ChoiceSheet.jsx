@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { GAP } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
-import { matchesSearch, spoken } from '../../utils/words';
+import { holdsEveryWord, spoken } from '../../utils/words';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { SearchBox } from './InputBox';
@@ -47,7 +47,7 @@ export function ChoiceSheet({ title, options, chosenIds, multiple = false, onCho
         <SearchBox label="Search" value={search} onChangeText={setSearch} />
       </View>
       <FlatList
-        data={options.filter(({ name, detail }) => matchesSearch(spoken(name, detail), search))}
+        data={options.filter(({ name, detail }) => holdsEveryWord(spoken(name, detail), search))}
         keyExtractor={({ id }) => String(id)}
         renderItem={row}
         initialNumToRender={15}
