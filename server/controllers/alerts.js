@@ -1,12 +1,5 @@
 import { conflict } from '../errors.js';
-import {
-  acknowledgeAlert,
-  alertsOpenedBetween,
-  countAlerts,
-  FEED_LIMIT,
-  findAlert,
-  newestAlerts,
-} from '../models/alerts.js';
+import { acknowledgeAlert, alertsOpenedAfter, countAlerts, findAlert, newestAlerts } from '../models/alerts.js';
 import { lastNumber } from '../models/counters.js';
 import { scopeOf } from '../models/scope.js';
 import { ALERTS } from '../services/wakeups.js';
@@ -36,12 +29,14 @@ export function feed(call) {
   const { db, input, response, wakeups, identify } = call;
   let position = input.after ?? Infinity;
   return wakeups.hold({ topic: ALERTS, seconds: input.wait, response }, async (woken) => {
+    if (!woken) {
+      const latest = await lastNumber(db, 'alerts');
+      // With no cursor, or one from beyond the end as after restoring a backup, the feed starts from now.
+      position = Math.min(position, latest);
+      if (position === latest) return { items: [], cursor: String(position) };
+    }
     const { user } = woken ? await identify() : call;
-    const latest = await lastNumber(db, 'alerts');
-    const scope = await scopeOf(db, user);
-    // With no cursor, or one from beyond the end as after restoring a backup, the feed starts from now.
-    const alerts = position < latest ? await alertsOpenedBetween(db, scope, position, latest) : [];
-    position = alerts[FEED_LIMIT - 1]?.seq ?? latest;
-    return { items: alerts.map(alertView), cursor: String(position) };
+    const alerts = await alertsOpenedAfter(db, await scopeOf(db, user), position);
+    return { items: alerts.map(alertView), cursor: String(alerts.at(-1)?.seq ?? position) };
   });
 }

@@ -44,13 +44,8 @@ export const isOutage = (error) =>
 
 export const SNAPSHOT = { isolationLevel: 'repeatable read', readOnly: true };
 
-export function write(db, connection, work, { durable }) {
-  async function unsynced(trx) {
-    await trx.raw('set local synchronous_commit = off');
-    return work(trx);
-  }
-  return db.transaction(durable ? work : unsynced, { connection });
-}
+// Every commit is synced. PostgreSQL does that in its own process, so waiving it would cost this one more than it saves.
+export const write = (db, connection, work) => db.transaction(work, { connection });
 
 export async function runPrepared(connection, text, values) {
   // PostgreSQL keeps a named statement's plan. The right plan for a list depends on its length, so that is not kept.

@@ -6,7 +6,7 @@ import { within } from './scope.js';
 export const SEVERITIES = ['info', 'warning', 'critical'];
 const UNRESOLVED = ['open', 'acknowledged'];
 export const ALERT_STATES = [...UNRESOLVED, 'resolved'];
-export const FEED_LIMIT = 1000;
+const FEED_LIMIT = 1000;
 
 const withSites = (db) => db('alerts').join('sites', 'sites.id', 'alerts.siteId');
 
@@ -42,12 +42,11 @@ export const unresolvedAlertsAt = (db, siteId, codes) =>
     .whereIn('state', UNRESOLVED)
     .where(inList(db, 'code', codes));
 
-export const alertsOpenedBetween = prepared((db, scope, after, upTo) =>
+export const alertsOpenedAfter = prepared((db, scope, after) =>
   described(db)
     .modify(within, scope)
     .where({ state: 'open' })
     .where('seq', '>', after)
-    .where('seq', '<=', upTo)
     .orderBy('seq')
     .limit(FEED_LIMIT, UNBOUND),
 );
