@@ -35,7 +35,6 @@ test("the platform's date picker sets the range", async () => {
   await tap('Generate report');
   expect(callsTo('POST /reports')[0].body).toEqual({
     type: 'sales_summary',
-    siteCount: 2,
     from: '2026-06-01',
     to: '2026-06-10',
   });
