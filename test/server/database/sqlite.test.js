@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { withConnection } from '../../../server/database/driver.js';
 import { openDatabase } from '../../../server/database/index.js';
 import { refusalOf } from '../support/client.js';
 import { alert, heartbeat, sale, saleStart } from '../support/events.js';
@@ -28,8 +29,7 @@ async function expectRecovery({ begin, end }) {
 test('a reopened database syncs every commit to disk, but for a batch of mere heartbeats', async () => {
   const site = await server.addSite();
   await server.restart();
-  const connection = await server.db.client.acquireConnection();
-  await server.db.client.releaseConnection(connection);
+  const connection = await withConnection(server.db, (lent) => lent);
   const synced = [];
   server.db.on('query', ({ sql }) => {
     if (/^(COMMIT|update .users)/.test(sql)) synced.push(connection.pragma('synchronous', { simple: true }) === 2);
