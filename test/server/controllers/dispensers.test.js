@@ -34,6 +34,7 @@ test.each([
   ['Lane 2', 'lane2'],
   ['Lane 2', ' lane   2 '],
   ['Straße', 'STRASSE'],
+  ['STRAẞE', 'straße'],
   ['İzmir', 'izm'],
   ['100% bio', '%'],
   ['lane_a', '_'],
