@@ -20,7 +20,7 @@ export default [
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
   },
-  { ignores: ['app/**', 'inputs/**'], languageOptions: { globals: globals.node } },
+  { ignores: ['app/**', 'validation/**'], languageOptions: { globals: globals.node } },
   {
     files: ['server/**'],
     ignores: ['server/database/**'],

@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { Console } from './app/Console';
+import { App } from './app/App';
 import { createStore } from './app/store';
 
 const store = createStore();
 
-registerRootComponent(() => createElement(Console, { store }));
+registerRootComponent(() => createElement(App, { store }));

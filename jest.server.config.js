@@ -2,7 +2,7 @@
 export default {
   testEnvironment: 'node',
   roots: ['<rootDir>/test'],
-  testMatch: ['<rootDir>/test/{server,ops,inputs}/**/*.test.js'],
+  testMatch: ['<rootDir>/test/{server,ops,validation}/**/*.test.js'],
   transform: {},
   testTimeout: 60_000,
 };

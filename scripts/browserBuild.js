@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { ROOT, run } from './run.js';
 
-const SOURCES = /^(app|assets|inputs|index\.js|app\.json|app\.config\.js|babel\.config\.cjs|package-lock\.json)$/;
+const SOURCES = /^(app|assets|validation|index\.js|app\.json|app\.config\.js|babel\.config\.cjs|package-lock\.json)$/;
 const STAMP = join(ROOT, 'dist/.sources');
 
 function filesUnder(path) {

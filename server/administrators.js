@@ -1,6 +1,6 @@
 // The two ways in that need no signed-in administrator. Both are open only to whoever runs the server.
 import { randomBytes } from 'node:crypto';
-import * as field from '../inputs/fields.js';
+import * as field from '../validation/fields.js';
 import { issueCode } from './controllers/users.js';
 import { inTransaction } from './database/sql.js';
 import { Refusal } from './errors.js';

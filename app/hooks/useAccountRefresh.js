@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
-import { endpoints } from '../services/endpoints';
-import { selectWatching } from '../store/activity';
+import { selectShouldPoll } from '../store/activity';
+import { endpoints } from '../store/endpoints';
 
 /** Reads the user's role and permissions again when the caller opens, and each time the app returns to the front. */
 export function useAccountRefresh() {
-  const watching = useSelector(selectWatching);
+  const shouldPoll = useSelector(selectShouldPoll);
   endpoints.me.useQuerySubscription(undefined, {
-    skip: !watching,
+    skip: !shouldPoll,
     refetchOnMountOrArgChange: true,
     refetchOnReconnect: true,
   });

@@ -1,30 +1,30 @@
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { stationApi } from '../services/endpoints';
 import { notifier } from '../services/notifier';
 import { PushChannel } from '../services/PushChannel';
-import { selectWatching } from '../store/activity';
+import { selectShouldPoll } from '../store/activity';
+import { stationApi } from '../store/endpoints';
 import { feedAdvanced } from '../store/session';
 import { notificationFor } from '../utils/alertNotification';
-import { useOpen } from './useOpen';
+import { useNavigateTo } from './useNavigateTo';
 
 /** While the app is on screen, turns new alerts into notifications and refreshes the screen in view. */
 export function useAlertNotifications() {
   const store = useStore();
-  const open = useOpen();
-  const watching = useSelector(selectWatching);
+  const navigateTo = useNavigateTo();
+  const shouldPoll = useSelector(selectShouldPoll);
 
   useEffect(() => {
     notifier.askPermission();
   }, []);
 
   useEffect(
-    () => notifier.onTap((data) => (data?.dispenserId ? open.dispenser(data.dispenserId) : open.alerts())),
-    [open],
+    () => notifier.onTap((data) => (data?.dispenserId ? navigateTo.dispenser(data.dispenserId) : navigateTo.alerts())),
+    [navigateTo],
   );
 
   useEffect(() => {
-    if (!watching) return undefined;
+    if (!shouldPoll) return undefined;
     const { device, session } = store.getState();
     const channel = new PushChannel(session.token);
     const listening = new AbortController();
@@ -41,5 +41,5 @@ export function useAlertNotifications() {
       signal: listening.signal,
     });
     return () => listening.abort();
-  }, [store, watching]);
+  }, [store, shouldPoll]);
 }

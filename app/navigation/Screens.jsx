@@ -13,7 +13,7 @@ import { DispenserDetail } from '../screens/DispenserDetail';
 import { DispenserEditor } from '../screens/DispenserEditor';
 import { ReportDetail } from '../screens/Reports/ReportDetail';
 import { Settings } from '../screens/Settings';
-import { OwnPassword } from '../screens/Settings/OwnPassword';
+import { PasswordEditor } from '../screens/Settings/PasswordEditor';
 import { SignIn } from '../screens/SignIn';
 import { EnterCode } from '../screens/SignIn/EnterCode';
 import { ForgotPassword } from '../screens/SignIn/ForgotPassword';
@@ -26,7 +26,7 @@ import { UsersAdmin } from '../screens/UsersAdmin';
 import { UserEditor } from '../screens/UsersAdmin/UserEditor';
 import { Tabs } from './Tabs';
 
-const operator = { Tabs, AllSites, DispenserDetail, TransactionDetail, Alerts, ReportDetail, Settings, OwnPassword };
+const operator = { Tabs, AllSites, DispenserDetail, TransactionDetail, Alerts, ReportDetail, Settings, PasswordEditor };
 const SCREENS_BY_ROLE = {
   nobody: { SignIn, ForgotPassword, EnterCode },
   operator,

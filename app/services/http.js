@@ -33,4 +33,4 @@ export async function request(token, config) {
 export const isRefusal = (error) => error?.status < 500 && Boolean(error.message);
 
 /** True when the user may no longer see what they asked for. */
-export const isOutOfReach = (error) => isRefusal(error) && [403, 404].includes(error.status);
+export const isForbiddenOrNotFound = (error) => isRefusal(error) && [403, 404].includes(error.status);

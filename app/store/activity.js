@@ -17,7 +17,7 @@ export const activity = createSlice({
 });
 
 /** Keeps the slice in step with the phone, until the returned function is called. */
-export function followDevice({ dispatch }) {
+export function listenToDevice({ dispatch }) {
   // Losing the network means offline. Only an answer from the server means online again.
   const stopConnection = setupListeners(dispatch, (_, { onOnline }) =>
     watchConnection((connected) => dispatch(connected ? onOnline() : offlineChanged(true))),
@@ -30,4 +30,4 @@ export function followDevice({ dispatch }) {
 }
 
 /** True while someone is signed in and looking. At any other time the app asks the server nothing. */
-export const selectWatching = (state) => state.activity.foreground && Boolean(state.session.token);
+export const selectShouldPoll = (state) => state.activity.foreground && Boolean(state.session.token);

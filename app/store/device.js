@@ -1,6 +1,6 @@
 // What belongs to this install and outlasts a sign-out.
 import { createSlice, nanoid } from '@reduxjs/toolkit';
-import { endpoints } from '../services/endpoints';
+import { endpoints } from './endpoints';
 import { restored } from './events';
 
 export const device = createSlice({

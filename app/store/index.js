@@ -1,12 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { stationApi } from '../services/endpoints';
 import { notifier } from '../services/notifier';
 import { removeReportFiles } from '../services/reportFile';
 import { activity } from './activity';
 import { device } from './device';
-import { keepOnDisk } from './disk';
+import { stationApi } from './endpoints';
 import { sessionEnded } from './events';
 import { lastReplies } from './lastReplies';
+import { persistStore } from './persistence';
 import { session } from './session';
 
 export function createStore() {
@@ -33,6 +33,6 @@ export function createStore() {
       defaults({ immutableCheck: false, serializableCheck: false }).concat(listener.middleware, stationApi.middleware),
     devTools: false,
   });
-  keepOnDisk(store);
+  persistStore(store);
   return store;
 }

@@ -1,6 +1,6 @@
 // The latest reply to each recent query, newest first. A screen shows it until the server gives a new one.
 import { createSlice, isFulfilled, isRejectedWithValue, original } from '@reduxjs/toolkit';
-import { isOutOfReach } from '../services/http';
+import { isForbiddenOrNotFound } from '../services/http';
 import { restored, sessionEnded } from './events';
 
 // Counted for each endpoint, so that opening many sales never pushes the Dashboard out.
@@ -35,7 +35,7 @@ export const lastReplies = createSlice({
         },
       )
       .addMatcher(
-        (action) => isRejectedWithValue(action) && isQuery(action) && isOutOfReach(action.payload),
+        (action) => isRejectedWithValue(action) && isQuery(action) && isForbiddenOrNotFound(action.payload),
         (state, { meta: { arg } }) => state.filter(({ key }) => key !== keyOf(arg.endpointName, arg.originalArgs)),
       ),
 });

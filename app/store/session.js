@@ -1,7 +1,7 @@
 // The signed-in user and what is remembered for them. All of it goes when the session ends.
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { endpoints } from '../services/endpoints';
-import { isOutOfReach, request } from '../services/http';
+import { isForbiddenOrNotFound, request } from '../services/http';
+import { endpoints } from './endpoints';
 import { restored, sessionEnded } from './events';
 
 const SKEW_TOLERANCE_MS = 5000;
@@ -50,7 +50,7 @@ export const session = createSlice({
         if (site && site.id === state.dashboardSite?.id) state.dashboardSite.name = site.name;
       })
       .addMatcher(endpoints.dashboard.matchRejected, (state, { payload, meta }) => {
-        if (isOutOfReach(payload) && meta.arg.originalArgs.siteId === state.dashboardSite?.id)
+        if (isForbiddenOrNotFound(payload) && meta.arg.originalArgs.siteId === state.dashboardSite?.id)
           state.dashboardSite = null;
       }),
 });

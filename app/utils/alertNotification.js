@@ -1,6 +1,6 @@
-import { SEVERITIES } from '../constants/vocabulary';
-import { countOf } from './figures';
-import { dotted } from './words';
+import { SEVERITIES } from '../constants/labels';
+import { pluralize } from './figures';
+import { joinWithDots } from './words';
 
 /** The one notification for a burst of alerts, or null if the user's toggles leave none. */
 export function notificationFor(burst, alertPrefs) {
@@ -11,7 +11,7 @@ export function notificationFor(burst, alertPrefs) {
   if (alerts.length === 1) {
     return {
       title: `${SEVERITIES[severity].word}: ${message}`,
-      body: dotted(dispenserName, siteName),
+      body: joinWithDots(dispenserName, siteName),
       data: { dispenserId },
     };
   }
@@ -19,8 +19,8 @@ export function notificationFor(burst, alertPrefs) {
   const critical = alerts.filter((alert) => alert.severity === 'critical').length;
   const sites = new Set(alerts.map((alert) => alert.siteId)).size;
   return {
-    title: countOf(alerts.length, 'new alert'),
-    body: dotted(critical && `${critical} critical`, sites === 1 ? siteName : countOf(sites, 'site')),
+    title: pluralize(alerts.length, 'new alert'),
+    body: joinWithDots(critical && `${critical} critical`, sites === 1 ? siteName : pluralize(sites, 'site')),
     data: {},
   };
 }

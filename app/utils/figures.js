@@ -30,7 +30,7 @@ export const formatPrice = (price, currency) => `${formatNumber(price, placesOf(
 
 export const isSameFigure = (a, b) => formatNumber(a) === formatNumber(b);
 
-export const countOf = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
+export const pluralize = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
 
 /** A chart's axis is the one place where a figure is shortened. */
 export function formatAxis(value) {

@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import * as field from '../../inputs/fields.js';
+import * as field from '../../validation/fields.js';
 
 const unlessBlank = (rule) => z.preprocess((value) => (value?.trim() ? value : undefined), rule);
 

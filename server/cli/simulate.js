@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import * as field from '../../inputs/fields.js';
-import { createSimulator } from '../scripts/simulator.js';
+import * as field from '../../validation/fields.js';
+import { createSimulator } from '../simulator/simulator.js';
 import { explain } from './explain.js';
 import { askedToStop } from './lifecycle.js';
 import { check } from './settings.js';

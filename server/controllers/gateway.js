@@ -1,11 +1,11 @@
 import { inTransaction } from '../database/sql.js';
 import { applyEvents } from '../ingest/index.js';
-import { readEvent } from '../inputs/events.js';
 import { pendingCommandsAt } from '../models/commands.js';
 import { dispensersAt } from '../models/dispensers.js';
 import { nozzlesOf } from '../models/nozzles.js';
 import { findSite, lockSite } from '../models/sites.js';
 import { noteGatewayCall } from '../models/statusCounts.js';
+import { readEvent } from '../schemas/events.js';
 import { ALERTS, commandsAt } from '../services/wakeups.js';
 import { gatewayCommandView } from '../views/commands.js';
 import { gatewaySiteView } from '../views/sites.js';

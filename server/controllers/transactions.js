@@ -1,6 +1,5 @@
 import { PAGE_SIZE } from '../database/sql.js';
 import { invalid } from '../errors.js';
-import { cursorAt } from '../inputs/requests.js';
 import { lastNumber } from '../models/counters.js';
 import { findDispenser } from '../models/dispensers.js';
 import { countSales, pageOfSales } from '../models/salePages.js';
@@ -8,6 +7,7 @@ import { findSale } from '../models/sales.js';
 import { checkRecord, scopeOf } from '../models/scope.js';
 import { gradesSold } from '../models/totals.js';
 import { compareNames } from '../rules/names.js';
+import { cursorAt } from '../schemas/requests.js';
 import { listView } from '../views/lists.js';
 import { transactionView } from '../views/transactions.js';
 import { reading } from './helpers.js';

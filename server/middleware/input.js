@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import express from 'express';
-import * as field from '../../inputs/fields.js';
+import * as field from '../../validation/fields.js';
 import { found, Refusal } from '../errors.js';
 
 const MAX_FIELDS_NAMED = 40;

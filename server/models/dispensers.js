@@ -1,5 +1,5 @@
 import { v7 as uuid } from 'uuid';
-import { searchKey } from '../../inputs/searchKey.js';
+import { searchKey } from '../../validation/searchKey.js';
 import { prepared } from '../database/prepared.js';
 import { countOf, saveRows } from '../database/sql.js';
 import { NO_LIVE_SALE } from '../rules/liveness.js';

@@ -1,4 +1,4 @@
-import * as forms from '../../inputs/forms.js';
+import * as forms from '../../validation/forms.js';
 import * as alerts from '../controllers/alerts.js';
 import * as audit from '../controllers/audit.js';
 import * as auth from '../controllers/auth.js';
@@ -13,9 +13,9 @@ import * as reports from '../controllers/reports.js';
 import * as sites from '../controllers/sites.js';
 import * as transactions from '../controllers/transactions.js';
 import * as users from '../controllers/users.js';
-import { eventBatch } from '../inputs/events.js';
-import * as requests from '../inputs/requests.js';
 import { admin, anyone, siteGateway, staff, staffWithControl, tokenHolder } from '../middleware/callers.js';
+import { eventBatch } from '../schemas/events.js';
+import * as requests from '../schemas/requests.js';
 
 const CREATED = { status: 201 };
 

@@ -1,4 +1,4 @@
-import { searchKey } from '../../inputs/searchKey.js';
+import { searchKey } from '../../validation/searchKey.js';
 
 /** Lets both databases sort names alike: word by word, ignoring case and accents, with "Site 2" before "Site 10". */
 export const sortKey = (name) =>

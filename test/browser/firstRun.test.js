@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createSimulator } from '../../server/scripts/simulator.js';
+import { createSimulator } from '../../server/simulator/simulator.js';
 import { test as base, expect } from './support/fixtures.js';
 
 // This station is the real thing: `npm start` on an empty folder.

@@ -1,6 +1,6 @@
 import { copyFileSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createClient } from '../../server/scripts/apiClient.js';
+import { createClient } from '../../server/simulator/apiClient.js';
 import { launch, launchServer, runToEnd, scratchFolder } from './support/cli.js';
 import { openStation, saleNow } from './support/station.js';
 

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createClient, signIn } from '../../server/scripts/apiClient.js';
+import { createClient, signIn } from '../../server/simulator/apiClient.js';
 import { launch, launchServer, ROOT, runToEnd, scratchFolder, scratchStorage } from './support/cli.js';
 import { ADMIN, openStation } from './support/station.js';
 

@@ -1,7 +1,7 @@
 import { localClock } from '../../server/rules/time.js';
-import { signIn } from '../../server/scripts/apiClient.js';
-import { startDemo } from '../../server/scripts/demo.js';
-import { demoSitesAt } from '../../server/scripts/demoSites.js';
+import { signIn } from '../../server/simulator/apiClient.js';
+import { startDemo } from '../../server/simulator/demo.js';
+import { demoSitesAt } from '../../server/simulator/demoSites.js';
 import { launch } from './support/cli.js';
 import { afterTest, until } from './support/waiting.js';
 

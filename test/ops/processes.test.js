@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Big } from 'big.js';
-import { createClient } from '../../server/scripts/apiClient.js';
-import { createChance } from '../../server/scripts/chance.js';
+import { createClient } from '../../server/simulator/apiClient.js';
+import { createChance } from '../../server/simulator/chance.js';
 import { onPostgres } from '../server/support/database.js';
 import { alert, heartbeat } from '../server/support/events.js';
 import { launchServer, ROOT, scratchStorage } from './support/cli.js';

@@ -1,4 +1,4 @@
-import { createSimulator } from '../../server/scripts/simulator.js';
+import { createSimulator } from '../../server/simulator/simulator.js';
 import { startServer } from '../../server/start.js';
 import { scratchFolder } from './support/cli.js';
 import { ADMIN, allTransactions, dispenser, openStation } from './support/station.js';

@@ -2,20 +2,20 @@ import { View } from 'react-native';
 import { CORNER, GAP } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
 import { Icon } from './Icon';
-import { Across } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 
 export function CardHeading({ icon, title, children }) {
   return (
-    <Across spread wrap>
-      <Across>
+    <Row spread wrap>
+      <Row>
         {icon && <Icon name={icon} tone="green" />}
         <Text type="section" role="heading" aria-level={2}>
           {title}
         </Text>
-      </Across>
+      </Row>
       {children}
-    </Across>
+    </Row>
   );
 }
 

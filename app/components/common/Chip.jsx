@@ -2,17 +2,17 @@ import { StyleSheet } from 'react-native';
 import { CORNER, GAP } from '../../constants/layout';
 import { usePalette } from '../../context/Appearance';
 import { Icon } from './Icon';
-import { Across } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 
 export function Chip({ word, icon, tone = 'grey' }) {
   return (
-    <Across gap="tight" style={[styles.chip, { backgroundColor: usePalette()[tone].tint }]}>
+    <Row gap="tight" style={[styles.chip, { backgroundColor: usePalette()[tone].tint }]}>
       {icon && <Icon name={icon} tone={tone} size={12} />}
       <Text type="label" tone={tone}>
         {word}
       </Text>
-    </Across>
+    </Row>
   );
 }
 

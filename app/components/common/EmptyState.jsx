@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/layout';
 import { TintedIcon } from './Icon';
-import { Down } from './Layout';
+import { Column } from './Layout';
 import { Text } from './Text';
 
 export function EmptyState({ icon, tone = 'grey', title, advice, children }) {
   return (
-    <Down gap="small" style={styles.centred}>
+    <Column gap="small" style={styles.centred}>
       <TintedIcon name={icon} tone={tone} square />
       <Text type="section" align="center">
         {title}
@@ -15,7 +15,7 @@ export function EmptyState({ icon, tone = 'grey', title, advice, children }) {
         {advice}
       </Text>
       {children}
-    </Down>
+    </Column>
   );
 }
 

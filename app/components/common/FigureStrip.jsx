@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '../../constants/layout';
 import { Panel } from './Card';
-import { Down } from './Layout';
+import { Column } from './Layout';
 import { Text } from './Text';
 
 export function Figure({ label, value, note, ...props }) {
   return (
-    <Down accessible style={styles.figure} {...props}>
+    <Column accessible style={styles.figure} {...props}>
       <Text type="label" tone="muted">
         {label}
       </Text>
@@ -16,7 +16,7 @@ export function Figure({ label, value, note, ...props }) {
           {note}
         </Text>
       ) : null}
-    </Down>
+    </Column>
   );
 }
 

@@ -3,7 +3,7 @@ import { GAP } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
 import { useLargeText } from '../../hooks/useLargeText';
 import { Icon, TintedIcon } from './Icon';
-import { Across, Down } from './Layout';
+import { Row, Column } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -14,25 +14,25 @@ export function ListRow({ icon, tone, title, subtitle, aside, control, onPress, 
   const Body = onPress ? Tappable : View;
 
   return (
-    <Across style={styles.row} testID={testID}>
+    <Row style={styles.row} testID={testID}>
       <Body style={styles.body} {...(onPress && { onPress })}>
         {icon && !largeText && <TintedIcon name={icon} tone={tone} square />}
-        <Down fill style={styles.lines}>
-          <Across spread wrap>
+        <Column fill style={styles.lines}>
+          <Row spread wrap>
             <Text type="strong">{title}</Text>
             {aside}
-          </Across>
+          </Row>
           {subtitle ? (
             <Text type="caption" tone="muted">
               {subtitle}
             </Text>
           ) : null}
           {children}
-        </Down>
+        </Column>
         {onPress && !control && <Icon name="chevron-right" />}
       </Body>
       {control}
-    </Across>
+    </Row>
   );
 }
 

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { CORNER, GAP, TOUCH_SIZE } from '../../constants/layout';
 import { usePalette } from '../../context/Appearance';
-import { isRefusal, UNREACHABLE } from '../../services/http';
 import { Icon } from './Icon';
-import { Across, Down } from './Layout';
+import { Row, Column } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -11,40 +10,20 @@ import { Text } from './Text';
 export function Notice({ message, icon = 'alert-circle', tone = 'red', onRetry }) {
   const palette = usePalette();
   return (
-    <Across gap="medium" style={[styles.panel, { backgroundColor: palette[tone].tint }]}>
+    <Row gap="medium" style={[styles.panel, { backgroundColor: palette[tone].tint }]}>
       <Icon name={icon} tone={tone} />
-      <Down fill>
+      <Column fill>
         <Text type="medium" tone={tone} role="alert" aria-live="polite">
           {message}
         </Text>
-      </Down>
+      </Column>
       {onRetry && (
         <Tappable label="Retry" onPress={onRetry} style={[styles.retry, { backgroundColor: palette[tone].text }]}>
           <Icon name="refresh-cw" tone="onFill" />
         </Tappable>
       )}
-    </Across>
+    </Row>
   );
-}
-
-/** Why something could not be read: the server's refusal, or an offer to try again. */
-export function LoadFailure({ error, onRetry }) {
-  return isRefusal(error) ? (
-    <Notice icon="slash" message={error.message} />
-  ) : (
-    <Notice message="Couldn't load. Retry" onRetry={onRetry} />
-  );
-}
-
-/** Why a change was not made. With no answer at all, nobody knows whether it was. */
-export function SendFailure({ error }) {
-  if (!error) return null;
-  if (isRefusal(error)) return <Notice message={error.message} />;
-  const cause =
-    error.status === UNREACHABLE
-      ? 'No answer from the server. Check your connection'
-      : 'The server failed. Wait a moment';
-  return <Notice message={`${cause}, then try again.`} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { CORNER } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
 import { Icon } from './Icon';
-import { Across } from './Layout';
+import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -11,13 +11,13 @@ export function Pill({ word, icon, chosen = false, opens = false, ...props }) {
   const tone = chosen ? 'onFill' : 'ink';
   return (
     <Tappable label={word} style={styles.target} {...props}>
-      <Across style={[styles.pill, chosen && styles.chosen]}>
+      <Row style={[styles.pill, chosen && styles.chosen]}>
         {icon && <Icon name={icon} tone={tone} size={14} />}
         <Text type="label" tone={tone} numberOfLines={1}>
           {word}
         </Text>
         {opens && <Icon name="chevron-down" tone={tone} size={14} />}
-      </Across>
+      </Row>
     </Tappable>
   );
 }
@@ -26,7 +26,7 @@ export function Pill({ word, icon, chosen = false, opens = false, ...props }) {
 export function Pills({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
-    <Across wrap role="radiogroup" aria-label={label} style={styles.group}>
+    <Row wrap role="radiogroup" aria-label={label} style={styles.group}>
       {Object.entries(options).map(([option, { word, icon }]) => (
         <Pill
           key={option}
@@ -38,7 +38,7 @@ export function Pills({ label, options, value, onChange }) {
           onPress={() => onChange(option)}
         />
       ))}
-    </Across>
+    </Row>
   );
 }
 

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTRED_COLUMN, CORNER, GAP } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
 import { useReducedMotion } from '../../context/Motion';
-import { Across } from './Layout';
+import { Row } from './Layout';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 
@@ -38,12 +38,12 @@ export function Sheet({ title, tall = false, unsaved = false, onClose, children 
           onAccessibilityEscape={onClose}
         >
           <View style={styles.grip} />
-          <Across spread style={styles.lead}>
+          <Row spread style={styles.lead}>
             <Text type="heading" role="heading" aria-level={2}>
               {title}
             </Text>
             <RoundButton icon="x" label="Close" onPress={onClose} />
-          </Across>
+          </Row>
           {tall ? (
             children
           ) : (

@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { AcknowledgeSheet } from '../../components/common/AcknowledgeSheet';
-import { AlertRow } from '../../components/common/AlertRow';
 import { EmptyState } from '../../components/common/EmptyState';
-import { SiteFilter } from '../../components/common/Filter';
-import { Across, Down } from '../../components/common/Layout';
+import { Row, Column } from '../../components/common/Layout';
 import { Pill, Pills } from '../../components/common/Pills';
-import { DetailScreen } from '../../components/common/Screen';
-import { LiveList } from '../../components/common/Scroller';
-import { useGrowingList } from '../../hooks/useGrowingList';
-import { useOpen } from '../../hooks/useOpen';
-import { endpoints } from '../../services/endpoints';
+import { AcknowledgeSheet } from '../../components/forecourt/AcknowledgeSheet';
+import { AlertRow } from '../../components/forecourt/AlertRow';
+import { SiteFilter } from '../../components/forecourt/SiteFilter';
+import { DetailScreen } from '../../components/screen/Screen';
+import { LiveList } from '../../components/screen/Scroller';
+import { useInfiniteList } from '../../hooks/useInfiniteList';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { endpoints } from '../../store/endpoints';
 
 const STATES = { '': { word: 'All' }, open: { word: 'Open' }, acknowledged: { word: 'Acknowledged' } };
 
 export function Alerts({ navigation: { setParams }, route }) {
-  const open = useOpen();
+  const navigateTo = useNavigateTo();
   const { site, state = '', severity } = route.params;
-  const live = useGrowingList(endpoints.alerts, { siteId: site?.id, state: state || undefined, severity });
+  const live = useInfiniteList(endpoints.alerts, { siteId: site?.id, state: state || undefined, severity });
   const [acknowledging, setAcknowledging] = useState(null);
   const criticalOnly = severity === 'critical';
 
@@ -25,8 +25,8 @@ export function Alerts({ navigation: { setParams }, route }) {
       <LiveList
         live={live}
         header={
-          <Down>
-            <Across wrap>
+          <Column>
+            <Row wrap>
               <SiteFilter value={site} onChange={(chosen) => setParams({ site: chosen })} />
               <Pill
                 word="Critical only"
@@ -35,11 +35,11 @@ export function Alerts({ navigation: { setParams }, route }) {
                 chosen={criticalOnly}
                 onPress={() => setParams({ severity: criticalOnly ? undefined : 'critical' })}
               />
-            </Across>
+            </Row>
             <Pills label="State" options={STATES} value={state} onChange={(chosen) => setParams({ state: chosen })} />
-          </Down>
+          </Column>
         }
-        row={(alert) => <AlertRow alert={alert} onOpen={open.dispenser} onAcknowledge={setAcknowledging} />}
+        row={(alert) => <AlertRow alert={alert} onOpen={navigateTo.dispenser} onAcknowledge={setAcknowledging} />}
         empty={
           <EmptyState
             icon="bell"

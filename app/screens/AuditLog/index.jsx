@@ -1,10 +1,10 @@
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
-import { PagedScreen } from '../../components/common/PagedScreen';
 import { Text } from '../../components/common/Text';
-import { endpoints } from '../../services/endpoints';
+import { PagedScreen } from '../../components/screen/PagedScreen';
+import { endpoints } from '../../store/endpoints';
 import { formatMoment, wallTime } from '../../utils/times';
-import { dotted } from '../../utils/words';
+import { joinWithDots } from '../../utils/words';
 
 export function AuditLog() {
   return (
@@ -16,7 +16,7 @@ export function AuditLog() {
           testID="audit-row"
           icon={userEmail ? 'user' : 'radio'}
           title={summary}
-          subtitle={dotted(userEmail ?? 'The site', formatMoment(wallTime(at)))}
+          subtitle={joinWithDots(userEmail ?? 'The site', formatMoment(wallTime(at)))}
         >
           {reason ? <Text type="caption">Reason: {reason}</Text> : null}
         </ListRow>

@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
-import { DetailScreen } from '../../components/common/Screen';
-import { LiveList } from '../../components/common/Scroller';
+import { DetailScreen } from '../../components/screen/Screen';
+import { LiveList } from '../../components/screen/Scroller';
 import { SiteRow } from './SiteRow';
 import { SiteSort } from './SiteSort';
-import { useReading } from './useReading';
+import { useDashboard } from './useDashboard';
 import { useRecentTouch, useSteadyOrder } from './useSteadyOrder';
 
 const NONE = [];
 
 export function AllSites({ navigation }) {
-  const { live, chooseSite, pastDay } = useReading();
+  const { live, chooseSite, dateLabel } = useDashboard();
   const { touched, touchProps } = useRecentTouch();
   const sites = useSteadyOrder(live.data?.sites ?? NONE, touched);
 
@@ -22,14 +22,14 @@ export function AllSites({ navigation }) {
   );
 
   return (
-    <DetailScreen title={pastDay ? `Sites on ${pastDay}` : 'Sites today'} live={live}>
+    <DetailScreen title={dateLabel ? `Sites on ${dateLabel}` : 'Sites today'} live={live}>
       <LiveList
         testID="all-sites"
         live={live}
         items={sites}
         header={<SiteSort />}
         initialNumToRender={10}
-        row={(site) => <SiteRow site={site} dated={Boolean(pastDay)} onChoose={choose} />}
+        row={(site) => <SiteRow site={site} dated={Boolean(dateLabel)} onChoose={choose} />}
         {...touchProps}
       />
     </DetailScreen>

@@ -1,22 +1,22 @@
 import { Figure, FigureStrip } from '../../components/common/FigureStrip';
-import { Across, Down } from '../../components/common/Layout';
+import { Row, Column } from '../../components/common/Layout';
 import { Text } from '../../components/common/Text';
-import { countOf, formatMoney, formatVolume, isSameFigure } from '../../utils/figures';
-import { dotted } from '../../utils/words';
+import { pluralize, formatMoney, formatVolume, isSameFigure } from '../../utils/figures';
+import { joinWithDots } from '../../utils/words';
 import { Change } from './SiteNotes';
 
 /** The day's overall figures. `site` is given when they are one site's. */
 export function DayTotals({ totals, change, site, dated }) {
-  const sales = totals.sales || dated ? countOf(totals.sales, 'sale') : 'No sales yet';
+  const sales = totals.sales || dated ? pluralize(totals.sales, 'sale') : 'No sales yet';
   return (
     <>
-      <Down>
-        <Across spread wrap>
+      <Column>
+        <Row spread wrap>
           <Text type="title">{formatVolume(totals.volume)}</Text>
           <Change percent={change} />
-        </Across>
-        <Text tone="muted">{dotted(sales, site?.name)}</Text>
-      </Down>
+        </Row>
+        <Text tone="muted">{joinWithDots(sales, site?.name)}</Text>
+      </Column>
       <FigureStrip>
         {totals.amounts.map(({ currency, amount }) => (
           <Figure

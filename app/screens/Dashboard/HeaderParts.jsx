@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useReceived } from '../../components/common/LoadStates';
 import { RoundButton } from '../../components/common/RoundButton';
 import { Text } from '../../components/common/Text';
-import { REFRESH_MS } from '../../hooks/useLive';
-import { useOpen } from '../../hooks/useOpen';
+import { useReceived } from '../../components/screen/LoadStates';
+import { REFRESH_MS } from '../../hooks/useLiveQuery';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
 import { wallTime } from '../../utils/times';
 
 export function Freshness({ live }) {
@@ -21,16 +21,16 @@ export function Freshness({ live }) {
 }
 
 export const HeaderButtons = memo(function HeaderButtons({ openAlerts = 0 }) {
-  const open = useOpen();
+  const navigateTo = useNavigateTo();
   return (
     <>
       <RoundButton
         icon="bell"
         label={openAlerts ? `Alerts, ${openAlerts} open` : 'Alerts'}
         badge={openAlerts}
-        onPress={open.alerts}
+        onPress={navigateTo.alerts}
       />
-      <RoundButton icon="settings" label="Settings" onPress={open.settings} />
+      <RoundButton icon="settings" label="Settings" onPress={navigateTo.settings} />
     </>
   );
 });

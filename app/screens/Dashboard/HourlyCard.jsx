@@ -5,17 +5,17 @@ import { Figure, FigureStrip } from '../../components/common/FigureStrip';
 import { Text } from '../../components/common/Text';
 import { formatVolume } from '../../utils/figures';
 import { formatHour } from '../../utils/times';
-import { spoken } from '../../utils/words';
+import { joinWithCommas } from '../../utils/words';
 import { HourlyChart } from './HourlyChart';
 import { HourlyKey } from './HourlyLines';
 import { hourSpan, hourVolume, latestHour, peakOf, spokenHour } from './hours';
 
-export const HourlyCard = memo(function HourlyCard({ hourly, partialHours, volume, manyClocks, pastDay }) {
+export const HourlyCard = memo(function HourlyCard({ hourly, partialHours, volume, manyClocks, dateLabel }) {
   const [picked, setPicked] = useState(null);
   const chosen = hourly[picked ?? latestHour(hourly)];
   const partial = partialHours.includes(chosen.hour);
   const peak = peakOf(hourly);
-  const day = pastDay ?? 'Today';
+  const day = dateLabel ?? 'Today';
 
   return (
     <Card testID="hourly" icon="activity" title="Volume by hour" aside={<Chip word={day} />}>
@@ -37,7 +37,12 @@ export const HourlyCard = memo(function HourlyCard({ hourly, partialHours, volum
         partialHours={partialHours}
         hour={chosen.hour}
         onPick={setPicked}
-        summary={spoken('Volume by hour', day, formatVolume(volume), peak && `peak hour ${hourSpan(peak.hour)}`)}
+        summary={joinWithCommas(
+          'Volume by hour',
+          day,
+          formatVolume(volume),
+          peak && `peak hour ${hourSpan(peak.hour)}`,
+        )}
         hourText={spokenHour(chosen, partial)}
       />
       <HourlyKey day={day} lastWeek={hourly.some((entry) => entry.lastWeekVolume !== null)} />

@@ -1,6 +1,6 @@
 // The chart's three lines, and the key that explains them.
 import Svg, { Circle, Line } from 'react-native-svg';
-import { Across } from '../../components/common/Layout';
+import { Row } from '../../components/common/Layout';
 import { Text } from '../../components/common/Text';
 import { CORNER, GAP } from '../../constants/layout';
 import { themedStyles, usePalette } from '../../context/Appearance';
@@ -31,7 +31,7 @@ export function PartialRing({ x, y }) {
 
 function KeyPill({ word, line: { color, strokeWidth, strokeDasharray }, children }) {
   return (
-    <Across gap="tight" style={useStyles().pill}>
+    <Row gap="tight" style={useStyles().pill}>
       <Svg width={18} height={10} aria-hidden>
         <Line
           x1={1.5}
@@ -48,20 +48,20 @@ function KeyPill({ word, line: { color, strokeWidth, strokeDasharray }, children
       <Text type="label" tone="muted">
         {word}
       </Text>
-    </Across>
+    </Row>
   );
 }
 
 export function HourlyKey({ day, lastWeek }) {
   const lines = linesFor(usePalette());
   return (
-    <Across wrap gap="tight" style={useStyles().key}>
+    <Row wrap gap="tight" style={useStyles().key}>
       <KeyPill word={day} line={lines.finished} />
       <KeyPill word="Partial" line={lines.partial}>
         <PartialRing x={9} y={5} />
       </KeyPill>
       {lastWeek && <KeyPill word="Last week" line={lines.lastWeek} />}
-    </Across>
+    </Row>
   );
 }
 

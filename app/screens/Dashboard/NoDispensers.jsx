@@ -5,7 +5,7 @@ import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { selectIsAdmin } from '../../store/session';
-import { countOf } from '../../utils/figures';
+import { pluralize } from '../../utils/figures';
 
 export function NoDispensers({ refused }) {
   const navigation = useNavigation();
@@ -22,7 +22,7 @@ export function NoDispensers({ refused }) {
             : 'They will show here once your administrator adds them.'
         }
       >
-        {refused > 0 && <Chip icon="x-circle" tone="amber" word={countOf(refused, 'refused sale')} />}
+        {refused > 0 && <Chip icon="x-circle" tone="amber" word={pluralize(refused, 'refused sale')} />}
       </EmptyState>
       {isAdmin && <Button title="Open Sites Admin" onPress={() => navigation.navigate('SitesAdmin')} />}
     </Card>

@@ -1,46 +1,46 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Age } from '../../components/common/Age';
 import { Icon, TintedIcon } from '../../components/common/Icon';
-import { Down } from '../../components/common/Layout';
+import { Column } from '../../components/common/Layout';
 import { Tappable } from '../../components/common/Tappable';
 import { Text } from '../../components/common/Text';
+import { TimeAgo } from '../../components/forecourt/TimeAgo';
+import { SEVERITIES, UNCLEARED_FAULT } from '../../constants/labels';
 import { CORNER, GAP } from '../../constants/layout';
-import { SEVERITIES, UNCLEARED_FAULT } from '../../constants/vocabulary';
 import { usePalette } from '../../context/Appearance';
-import { useOpen } from '../../hooks/useOpen';
-import { countOf } from '../../utils/figures';
-import { dotted } from '../../utils/words';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { pluralize } from '../../utils/figures';
+import { joinWithDots } from '../../utils/words';
 
 const toAlerts =
   (state) =>
-  (open, { count, dispenserId }, site) =>
-    count === 1 ? open.dispenser(dispenserId) : open.alerts({ site, state, severity: 'critical' });
+  (navigateTo, { count, dispenserId }, site) =>
+    count === 1 ? navigateTo.dispenser(dispenserId) : navigateTo.alerts({ site, state, severity: 'critical' });
 
 const KINDS = {
   critical: {
     ...SEVERITIES.critical,
-    headline: (count) => countOf(count, 'open critical alert'),
+    headline: (count) => pluralize(count, 'open critical alert'),
     follow: toAlerts('open'),
   },
   silent: {
     icon: 'radio',
     tone: 'amber',
-    headline: (count) => countOf(count, 'silent gateway'),
-    follow: (open, { count, siteId, siteName }) =>
-      open.dispensers({ status: 'offline', site: count === 1 ? { id: siteId, name: siteName } : null }),
+    headline: (count) => pluralize(count, 'silent gateway'),
+    follow: (navigateTo, { count, siteId, siteName }) =>
+      navigateTo.dispensers({ status: 'offline', site: count === 1 ? { id: siteId, name: siteName } : null }),
   },
   fault: {
     icon: UNCLEARED_FAULT.icon,
     tone: 'amber',
-    headline: (count) => `${countOf(count, 'critical fault')} not cleared`,
+    headline: (count) => `${pluralize(count, 'critical fault')} not cleared`,
     follow: toAlerts('acknowledged'),
   },
 };
 
 /** Names the worst current problem and leads to it. */
 export const ProblemLine = memo(function ProblemLine({ problem, site }) {
-  const open = useOpen();
+  const navigateTo = useNavigateTo();
   const palette = usePalette();
   if (!problem) return null;
 
@@ -48,11 +48,11 @@ export const ProblemLine = memo(function ProblemLine({ problem, site }) {
   return (
     <Tappable
       testID="problem"
-      onPress={() => follow(open, problem, site)}
+      onPress={() => follow(navigateTo, problem, site)}
       style={[styles.line, { backgroundColor: palette[tone].tint }]}
     >
       <TintedIcon name={icon} tone={tone} filled />
-      <Down fill>
+      <Column fill>
         <Text type="strong" tone={tone}>
           {headline(problem.count)}
         </Text>
@@ -60,12 +60,12 @@ export const ProblemLine = memo(function ProblemLine({ problem, site }) {
           {problem.count > 1 && problem.message && 'Latest: '}
           {problem.message ?? (
             <>
-              Went silent <Age time={problem.since} />
+              Went silent <TimeAgo time={problem.since} />
             </>
           )}
         </Text>
-        <Text type="caption">{dotted(problem.dispenserName, problem.siteName)}</Text>
-      </Down>
+        <Text type="caption">{joinWithDots(problem.dispenserName, problem.siteName)}</Text>
+      </Column>
       <Icon name="chevron-right" tone={tone} />
     </Tappable>
   );

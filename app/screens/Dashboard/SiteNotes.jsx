@@ -2,11 +2,11 @@
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/common/Chip';
 import { Icon } from '../../components/common/Icon';
-import { Across } from '../../components/common/Layout';
+import { Row } from '../../components/common/Layout';
 import { Text } from '../../components/common/Text';
-import { SEVERITIES, UNCLEARED_FAULT } from '../../constants/vocabulary';
+import { SEVERITIES, UNCLEARED_FAULT } from '../../constants/labels';
 import { useServerNow } from '../../hooks/useServerNow';
-import { countOf, formatNumber, sumOf } from '../../utils/figures';
+import { pluralize, formatNumber, sumOf } from '../../utils/figures';
 import { formatClock, formatRecent, wallTime } from '../../utils/times';
 
 // Within this many percent it is a normal day, and takes no colour.
@@ -26,7 +26,7 @@ export function Change({ percent }) {
   const { sign, icon, tone: marked } = DIRECTIONS[Math.sign(percent)];
   const tone = Math.abs(percent) < NORMAL_PERCENT ? 'ink' : marked;
   return (
-    <Across style={styles.change}>
+    <Row style={styles.change}>
       <Icon name={icon} tone={tone} size={14} />
       <Text type="caption" tone="muted">
         <Text type="label" tone={tone}>
@@ -35,7 +35,7 @@ export function Change({ percent }) {
         </Text>{' '}
         vs last week
       </Text>
-    </Across>
+    </Row>
   );
 }
 
@@ -58,14 +58,14 @@ export function SiteCaveats({ site, style }) {
   const { openCritical, faults, gateway, refused, mismatches } = site;
   if (gateway === 'live' && openCritical + faults + refused + mismatches === 0) return null;
   return (
-    <Across wrap gap="tight" style={style}>
-      {openCritical > 0 && <Chip {...SEVERITIES.critical} word={countOf(openCritical, 'critical alert')} />}
-      {faults > 0 && <Chip {...UNCLEARED_FAULT} word={`${countOf(faults, 'fault')} not cleared`} />}
+    <Row wrap gap="tight" style={style}>
+      {openCritical > 0 && <Chip {...SEVERITIES.critical} word={pluralize(openCritical, 'critical alert')} />}
+      {faults > 0 && <Chip {...UNCLEARED_FAULT} word={`${pluralize(faults, 'fault')} not cleared`} />}
       {gateway === 'silent' && <AsOf site={site} />}
       {gateway === 'never' && <Chip icon="radio" word="never connected" />}
-      {refused > 0 && <Chip icon="x-circle" tone="amber" word={countOf(refused, ...REFUSED)} />}
-      {mismatches > 0 && <Chip icon="flag" tone="amber" word={countOf(mismatches, ...MISMATCHES)} />}
-    </Across>
+      {refused > 0 && <Chip icon="x-circle" tone="amber" word={pluralize(refused, ...REFUSED)} />}
+      {mismatches > 0 && <Chip icon="flag" tone="amber" word={pluralize(mismatches, ...MISMATCHES)} />}
+    </Row>
   );
 }
 
@@ -81,7 +81,7 @@ export function FleetCaveats({ sites }) {
   if (doubts.length === 0) return null;
   return (
     <Text type="label" tone="amber">
-      May differ from the tills: {doubts.map((doubt) => countOf(...doubt).replace(' ', '\u00a0')).join(', ')}
+      May differ from the tills: {doubts.map((doubt) => pluralize(...doubt).replace(' ', '\u00a0')).join(', ')}
     </Text>
   );
 }

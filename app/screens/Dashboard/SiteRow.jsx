@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { Across } from '../../components/common/Layout';
+import { Row } from '../../components/common/Layout';
 import { Tappable } from '../../components/common/Tappable';
 import { Text } from '../../components/common/Text';
 import { GAP } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
-import { countOf, formatAmount, formatMoney, formatVolume, isSameFigure } from '../../utils/figures';
+import { pluralize, formatAmount, formatMoney, formatVolume, isSameFigure } from '../../utils/figures';
 import { formatDay } from '../../utils/times';
-import { dotted } from '../../utils/words';
+import { joinWithDots } from '../../utils/words';
 import { Change, SiteCaveats } from './SiteNotes';
 
 export const SiteRow = memo(function SiteRow({ site, dated, onChoose }) {
@@ -19,36 +19,36 @@ export const SiteRow = memo(function SiteRow({ site, dated, onChoose }) {
       onPress={() => onChoose(site)}
       style={styles.row}
     >
-      <Across wrap style={styles.lead}>
+      <Row wrap style={styles.lead}>
         <Text type="strong" style={styles.name}>
           {site.name}
         </Text>
         <Text type="strong" style={styles.figure}>
           {formatVolume(site.volume)}
         </Text>
-      </Across>
-      <Across wrap style={styles.line}>
+      </Row>
+      <Row wrap style={styles.line}>
         <Text type="caption" tone="muted">
-          {dotted(
+          {joinWithDots(
             dated && formatDay(site.date),
-            countOf(site.sales, 'sale'),
+            pluralize(site.sales, 'sale'),
             `${site.available} of ${site.dispensers} available`,
           )}
         </Text>
         <Text type="label" style={styles.figure}>
           {formatMoney(amount, currency)}
         </Text>
-      </Across>
-      <Across wrap style={styles.turned}>
+      </Row>
+      <Row wrap style={styles.turned}>
         {!isSameFigure(amount, gatewayAmount) && (
           <Text type="caption" tone="muted">
             charged {formatAmount(gatewayAmount, currency)}
           </Text>
         )}
-        <Across style={styles.change}>
+        <Row style={styles.change}>
           <Change percent={site.change} />
-        </Across>
-      </Across>
+        </Row>
+      </Row>
       <SiteCaveats site={site} style={styles.caveats} />
     </Tappable>
   );

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { Down } from '../../components/common/Layout';
+import { Column } from '../../components/common/Layout';
 import { Text } from '../../components/common/Text';
-import { countOf } from '../../utils/figures';
+import { pluralize } from '../../utils/figures';
 import { DayTotals } from './DayTotals';
 import { GradeSplit } from './GradeSplit';
 import { FleetCaveats, LocalTime, SiteCaveats } from './SiteNotes';
@@ -18,21 +18,21 @@ function FirstSites({ sites, dated, steady, onChoose }) {
   const navigation = useNavigation();
   const ordered = useSteadyOrder(sites, steady);
   return (
-    <Down gap="tight">
+    <Column gap="tight">
       <SiteSort />
-      <Down>
+      <Column>
         {ordered.slice(0, SHOWN).map((site) => (
           <SiteRow key={site.id} site={site} dated={dated} onChoose={onChoose} />
         ))}
-      </Down>
+      </Column>
       {sites.length > SHOWN && (
         <Button
           kind="tinted"
-          title={`Show all ${countOf(sites.length, 'site')}`}
+          title={`Show all ${pluralize(sites.length, 'site')}`}
           onPress={() => navigation.navigate('AllSites')}
         />
       )}
-    </Down>
+    </Column>
   );
 }
 
@@ -41,7 +41,7 @@ export const SiteTotalsCard = memo(function SiteTotalsCard({
   change,
   sites,
   grades,
-  pastDay,
+  dateLabel,
   steady,
   onChoose,
 }) {
@@ -50,18 +50,18 @@ export const SiteTotalsCard = memo(function SiteTotalsCard({
     <Card
       testID="totals"
       icon="trending-up"
-      title={pastDay ?? 'Today'}
+      title={dateLabel ?? 'Today'}
       aside={
         only ? (
           <LocalTime utcOffset={only.utcOffset} />
         ) : (
           <Text type="label" tone="muted">
-            {countOf(sites.length, 'site')}
+            {pluralize(sites.length, 'site')}
           </Text>
         )
       }
     >
-      <DayTotals totals={totals} change={change} site={only} dated={Boolean(pastDay)} />
+      <DayTotals totals={totals} change={change} site={only} dated={Boolean(dateLabel)} />
       {only ? (
         <>
           <SiteCaveats site={only} />
@@ -70,7 +70,7 @@ export const SiteTotalsCard = memo(function SiteTotalsCard({
       ) : (
         <>
           <FleetCaveats sites={sites} />
-          <FirstSites sites={sites} dated={Boolean(pastDay)} steady={steady} onChoose={onChoose} />
+          <FirstSites sites={sites} dated={Boolean(dateLabel)} steady={steady} onChoose={onChoose} />
         </>
       )}
     </Card>

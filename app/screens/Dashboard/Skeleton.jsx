@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Card } from '../../components/common/Card';
-import { Across, Down } from '../../components/common/Layout';
+import { Row, Column } from '../../components/common/Layout';
+import { STATUSES } from '../../constants/labels';
 import { CORNER } from '../../constants/layout';
-import { STATUSES } from '../../constants/vocabulary';
 import { usePalette } from '../../context/Appearance';
 
 function Block({ width = '100%', height = 14, corner = 'panel' }) {
@@ -12,17 +12,17 @@ function Block({ width = '100%', height = 14, corner = 'panel' }) {
 /** The Dashboard's outline, shown until its first reading comes. */
 export function Skeleton() {
   return (
-    <Down gap="gutter" accessible role="progressbar" aria-label="Loading the Dashboard">
+    <Column gap="gutter" accessible role="progressbar" aria-label="Loading the Dashboard">
       <Card>
-        <Across spread>
+        <Row spread>
           {Object.keys(STATUSES).map((status) => (
-            <Down key={status} fill gap="small" style={{ alignItems: 'center' }}>
+            <Column key={status} fill gap="small" style={{ alignItems: 'center' }}>
               <Block width={32} height={32} corner="round" />
               <Block width={28} height={24} />
               <Block width={44} />
-            </Down>
+            </Column>
           ))}
-        </Across>
+        </Row>
         <Block height={6} />
         <Block width="45%" />
       </Card>
@@ -31,15 +31,15 @@ export function Skeleton() {
         <Block width="55%" height={32} />
         <Block height={64} />
         {['50%', '40%', '55%'].map((width) => (
-          <Down key={width} gap="small">
-            <Across spread>
+          <Column key={width} gap="small">
+            <Row spread>
               <Block width={width} height={18} />
               <Block width="25%" height={18} />
-            </Across>
+            </Row>
             <Block width="60%" />
-          </Down>
+          </Column>
         ))}
       </Card>
-    </Down>
+    </Column>
   );
 }

@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { TintedIcon } from '../../components/common/Icon';
-import { Across, Down } from '../../components/common/Layout';
+import { Row, Column } from '../../components/common/Layout';
 import { Tappable } from '../../components/common/Tappable';
 import { Text } from '../../components/common/Text';
+import { STATUSES } from '../../constants/labels';
 import { CORNER, GAP } from '../../constants/layout';
-import { STATUSES } from '../../constants/vocabulary';
 import { usePalette } from '../../context/Appearance';
-import { useOpen } from '../../hooks/useOpen';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
 import { fleetSize, formatNumber } from '../../utils/figures';
 
 const TILE_WIDTH = 50;
@@ -48,22 +48,22 @@ function ShareBar({ counts }) {
 }
 
 export const StatusCard = memo(function StatusCard({ counts, available, site }) {
-  const open = useOpen();
+  const navigateTo = useNavigateTo();
   const crowded = Object.values(counts).some((count) => count >= 1000);
   return (
     <Card style={styles.snug}>
-      <Across wrap style={styles.tiles}>
+      <Row wrap style={styles.tiles}>
         {Object.keys(STATUSES).map((status) => (
           <StatusTile
             key={status}
             status={status}
             count={counts[status]}
             crowded={crowded}
-            onPress={() => open.dispensers({ status, site })}
+            onPress={() => navigateTo.dispensers({ status, site })}
           />
         ))}
-      </Across>
-      <Down gap="small" style={styles.foot}>
+      </Row>
+      <Column gap="small" style={styles.foot}>
         <ShareBar counts={counts} />
         <Text tone="muted">
           <Text type="strong">
@@ -71,7 +71,7 @@ export const StatusCard = memo(function StatusCard({ counts, available, site }) 
           </Text>{' '}
           available
         </Text>
-      </Down>
+      </Column>
     </Card>
   );
 });

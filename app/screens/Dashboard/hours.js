@@ -1,7 +1,7 @@
 // Turns the reading's 24 hours into what the chart draws and says.
 import { formatVolume } from '../../utils/figures';
 import { formatHour } from '../../utils/times';
-import { spoken } from '../../utils/words';
+import { joinWithCommas } from '../../utils/words';
 
 export const LAST_HOUR = 23;
 
@@ -30,7 +30,7 @@ export const hourSpan = (hour) => `${formatHour(hour)}–${formatHour(hour + 1)}
 export const hourVolume = ({ volume }) => (volume === null ? 'Not reached' : formatVolume(volume));
 
 export const spokenHour = (entry, partial) =>
-  spoken(
+  joinWithCommas(
     hourSpan(entry.hour),
     partial ? `${hourVolume(entry)} so far` : hourVolume(entry),
     entry.lastWeekVolume && `last week ${formatVolume(entry.lastWeekVolume)}`,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { AcknowledgeSheet } from '../../components/common/AcknowledgeSheet';
-import { SiteFilter } from '../../components/common/Filter';
-import { Across, Down } from '../../components/common/Layout';
-import { TabScreen } from '../../components/common/Screen';
-import { LiveScroller } from '../../components/common/Scroller';
+import { Row, Column } from '../../components/common/Layout';
+import { AcknowledgeSheet } from '../../components/forecourt/AcknowledgeSheet';
+import { SiteFilter } from '../../components/forecourt/SiteFilter';
+import { TabScreen } from '../../components/screen/Screen';
+import { LiveScroller } from '../../components/screen/Scroller';
 import { COLUMN_WIDTH, GAP } from '../../constants/layout';
 import { fleetSize, sumOf } from '../../utils/figures';
 import { Freshness, HeaderButtons } from './HeaderParts';
@@ -16,7 +16,7 @@ import { silentGateways } from './SiteNotes';
 import { SiteTotalsCard } from './SiteTotalsCard';
 import { Skeleton } from './Skeleton';
 import { StatusCard } from './StatusCard';
-import { useReading } from './useReading';
+import { useDashboard } from './useDashboard';
 import { useRecentTouch } from './useSteadyOrder';
 
 // A card that grows above the view must not move what is being read.
@@ -25,21 +25,21 @@ const ANCHORED = { minIndexForVisible: 0, autoscrollToTopThreshold: GAP.large };
 function Columns({ wide, children }) {
   if (!wide) return children;
   return (
-    <Across gap="gutter" style={styles.columns}>
-      <Down fill gap="gutter">
+    <Row gap="gutter" style={styles.columns}>
+      <Column fill gap="gutter">
         {children[0]}
         {children[1]}
-      </Down>
-      <Down fill gap="gutter">
+      </Column>
+      <Column fill gap="gutter">
         {children[2]}
         {children[3]}
-      </Down>
-    </Across>
+      </Column>
+    </Row>
   );
 }
 
 export function Dashboard() {
-  const { live, site, chooseSite, pastDay } = useReading();
+  const { live, site, chooseSite, dateLabel } = useDashboard();
   const { touched, touchProps } = useRecentTouch();
   const { width, fontScale } = useWindowDimensions();
   const wide = width >= COLUMN_WIDTH * fontScale;
@@ -65,14 +65,14 @@ export function Dashboard() {
         <ProblemLine problem={problem} site={site} />
         <Columns wide={wide}>
           <StatusCard counts={counts} available={available} site={site} />
-          <SiteTotalsCard {...{ totals, change, sites, grades, pastDay }} steady={touched} onChoose={chooseSite} />
+          <SiteTotalsCard {...{ totals, change, sites, grades, dateLabel }} steady={touched} onChoose={chooseSite} />
           <NewestAlertsCard
             {...{ alerts, openAlerts, site }}
             faults={sumOf(sites, 'faults')}
             silent={silentGateways(sites)}
             onAcknowledge={setAcknowledging}
           />
-          <HourlyCard {...{ hourly, partialHours, manyClocks, pastDay }} volume={totals.volume} />
+          <HourlyCard {...{ hourly, partialHours, manyClocks, dateLabel }} volume={totals.volume} />
         </Columns>
       </>
     );
@@ -86,9 +86,9 @@ export function Dashboard() {
       subtitle={<Freshness live={live} />}
       actions={<HeaderButtons openAlerts={live.data?.openAlertsAnywhere} />}
       filters={
-        <Across>
+        <Row>
           <SiteFilter value={site} onChange={chooseSite} />
-        </Across>
+        </Row>
       }
     >
       <LiveScroller

@@ -1,11 +1,11 @@
-import { commandForm } from '../../../inputs/forms';
-import { TextField } from '../../components/common/Field';
+import { commandForm } from '../../../validation/forms';
 import { Notice } from '../../components/common/Notice';
 import { Sheet } from '../../components/common/Sheet';
-import { Submit } from '../../components/common/Submit';
 import { Text } from '../../components/common/Text';
+import { TextField } from '../../components/forms/Field';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useServerForm } from '../../hooks/useServerForm';
-import { endpoints } from '../../services/endpoints';
+import { endpoints } from '../../store/endpoints';
 
 export const COMMANDS = {
   lock: {
@@ -39,7 +39,7 @@ export function CommandSheet({ type, dispenser, offline, onSent, onClose }) {
         multiline
       />
       {offline && <Notice icon="wifi-off" tone="amber" message="Commands can’t be sent while you are offline." />}
-      <Submit form={form} title={`${word} dispenser`} icon={type} tone={tone} disabled={offline} />
+      <SubmitButton form={form} title={`${word} dispenser`} icon={type} tone={tone} disabled={offline} />
     </Sheet>
   );
 }

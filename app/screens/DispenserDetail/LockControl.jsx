@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Age } from '../../components/common/Age';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Text } from '../../components/common/Text';
+import { TimeAgo } from '../../components/forecourt/TimeAgo';
 import { useAccountRefresh } from '../../hooks/useAccountRefresh';
 import { selectUser } from '../../store/session';
 import { COMMANDS, CommandSheet } from './CommandSheet';
 
 function Outcome({ command: { type, state, message, issuedAt } }) {
   const { word } = COMMANDS[type];
-  const age = <Age time={issuedAt} />;
+  const age = <TimeAgo time={issuedAt} />;
   if (state === 'timed_out')
     return (
       <Notice

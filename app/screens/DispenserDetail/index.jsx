@@ -1,24 +1,24 @@
 import { useState } from 'react';
-import { AcknowledgeSheet } from '../../components/common/AcknowledgeSheet';
-import { AlertRow } from '../../components/common/AlertRow';
 import { Card } from '../../components/common/Card';
-import { Facts } from '../../components/common/Facts';
+import { KeyValueList } from '../../components/common/KeyValueList';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
-import { DetailScreen } from '../../components/common/Screen';
-import { LiveScroller } from '../../components/common/Scroller';
 import { Text } from '../../components/common/Text';
-import { TransactionRow } from '../../components/common/TransactionRow';
-import { useLive } from '../../hooks/useLive';
-import { useOpen } from '../../hooks/useOpen';
-import { endpoints } from '../../services/endpoints';
+import { AcknowledgeSheet } from '../../components/forecourt/AcknowledgeSheet';
+import { AlertRow } from '../../components/forecourt/AlertRow';
+import { TransactionRow } from '../../components/forecourt/TransactionRow';
+import { DetailScreen } from '../../components/screen/Screen';
+import { LiveScroller } from '../../components/screen/Scroller';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { endpoints } from '../../store/endpoints';
 import { formatPosition, formatPrice } from '../../utils/figures';
-import { Condition } from './Condition';
+import { DispenserStatus } from './DispenserStatus';
 import { LockControl } from './LockControl';
 
 export function DispenserDetail({ route }) {
-  const open = useOpen();
-  const live = useLive(endpoints.dispenser, { id: route.params.id });
+  const navigateTo = useNavigateTo();
+  const live = useLiveQuery(endpoints.dispenser, { id: route.params.id });
   const [acknowledging, setAcknowledging] = useState(null);
 
   return (
@@ -27,7 +27,7 @@ export function DispenserDetail({ route }) {
         {(dispenser) => (
           <>
             <Card testID="condition">
-              <Condition dispenser={dispenser} />
+              <DispenserStatus dispenser={dispenser} />
               <LockControl dispenser={dispenser} offline={live.offline} />
             </Card>
             <ListCard title="Alerts" empty="No open alerts.">
@@ -47,12 +47,12 @@ export function DispenserDetail({ route }) {
             </ListCard>
             <ListCard title="Last transactions" empty="No sales yet.">
               {dispenser.transactions.map((sale) => (
-                <TransactionRow key={sale.id} sale={sale} onOpen={open.transaction} />
+                <TransactionRow key={sale.id} sale={sale} onOpen={navigateTo.transaction} />
               ))}
             </ListCard>
             <Card title="Equipment">
-              <Facts
-                of={{
+              <KeyValueList
+                values={{
                   'Pump number': dispenser.pumpNumber,
                   Position: formatPosition(dispenser),
                   Firmware: dispenser.firmware,

@@ -1,9 +1,9 @@
 import { useFieldArray } from 'react-hook-form';
-import { MAX_NOZZLES } from '../../../inputs/forms';
+import { MAX_NOZZLES } from '../../../validation/forms';
 import { Button } from '../../components/common/Button';
 import { Card, CardHeading } from '../../components/common/Card';
-import { TextField } from '../../components/common/Field';
-import { FieldPair } from '../../components/common/FieldPair';
+import { TextField } from '../../components/forms/Field';
+import { FieldPair } from '../../components/forms/FieldPair';
 
 export const blankNozzle = (number) => ({ number, grade: '', unitPrice: '' });
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { coordinates } from '../../../inputs/forms';
+import { coordinates } from '../../../validation/forms';
 import { Button } from '../../components/common/Button';
 import { CardHeading } from '../../components/common/Card';
-import { CoordinateFields } from '../../components/common/CoordinateFields';
-import { Field } from '../../components/common/Field';
 import { Notice } from '../../components/common/Notice';
-import { PinMap } from '../../components/common/PinMap';
+import { PinMap } from '../../components/forecourt/PinMap';
+import { CoordinateFields } from '../../components/forms/CoordinateFields';
+import { Field } from '../../components/forms/Field';
 import { CORNER } from '../../constants/layout';
 import { devicePosition } from '../../services/devicePosition';
 import { isInside, regionAround } from '../../utils/geo';

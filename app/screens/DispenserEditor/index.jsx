@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { dispenserForm } from '../../../inputs/forms';
-import { ConfirmButton } from '../../components/common/ConfirmButton';
-import { TextField } from '../../components/common/Field';
-import { FormScreen } from '../../components/common/FormScreen';
-import { FreshRecord } from '../../components/common/FreshRecord';
+import { dispenserForm } from '../../../validation/forms';
+import { ConfirmButton } from '../../components/forms/ConfirmButton';
+import { TextField } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { FreshRecord } from '../../components/screen/FreshRecord';
 import { useServerForm } from '../../hooks/useServerForm';
-import { endpoints } from '../../services/endpoints';
+import { endpoints } from '../../store/endpoints';
 import { blankNozzle, NozzleFields } from './NozzleFields';
 import { PositionFields } from './PositionFields';
 

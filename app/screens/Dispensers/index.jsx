@@ -1,29 +1,29 @@
 import { useState } from 'react';
-import { DispenserRow } from '../../components/common/DispenserRow';
 import { EmptyState } from '../../components/common/EmptyState';
-import { SiteFilter } from '../../components/common/Filter';
-import { SearchBox } from '../../components/common/InputBox';
-import { Across } from '../../components/common/Layout';
+import { Row } from '../../components/common/Layout';
 import { Pills } from '../../components/common/Pills';
-import { TabScreen } from '../../components/common/Screen';
-import { LiveList } from '../../components/common/Scroller';
-import { STATUSES } from '../../constants/vocabulary';
-import { useGrowingList } from '../../hooks/useGrowingList';
-import { useOpen } from '../../hooks/useOpen';
-import { useSettled } from '../../hooks/useSettled';
-import { endpoints } from '../../services/endpoints';
-import { countOf } from '../../utils/figures';
+import { DispenserRow } from '../../components/forecourt/DispenserRow';
+import { SiteFilter } from '../../components/forecourt/SiteFilter';
+import { SearchBox } from '../../components/forms/InputBox';
+import { TabScreen } from '../../components/screen/Screen';
+import { LiveList } from '../../components/screen/Scroller';
+import { STATUSES } from '../../constants/labels';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useInfiniteList } from '../../hooks/useInfiniteList';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { endpoints } from '../../store/endpoints';
+import { pluralize } from '../../utils/figures';
 
 const TYPING_PAUSE_MS = 250;
 const STATUS_CHOICES = { '': { word: 'All' }, ...STATUSES };
 
 function FilteredDispensers({ initial }) {
-  const open = useOpen();
+  const navigateTo = useNavigateTo();
   const [status, setStatus] = useState(initial?.status ?? '');
   const [site, setSite] = useState(initial?.site);
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim(), TYPING_PAUSE_MS);
-  const live = useGrowingList(endpoints.dispensers, {
+  const search = useDebounced(typed.trim(), TYPING_PAUSE_MS);
+  const live = useInfiniteList(endpoints.dispensers, {
     status: status || undefined,
     siteId: site?.id,
     search: search || undefined,
@@ -32,12 +32,12 @@ function FilteredDispensers({ initial }) {
   return (
     <TabScreen
       title="Dispensers"
-      subtitle={live.data ? countOf(live.data.total, 'dispenser') : 'Live status'}
+      subtitle={live.data ? pluralize(live.data.total, 'dispenser') : 'Live status'}
       live={live}
       filters={
-        <Across>
+        <Row>
           <SiteFilter value={site} onChange={setSite} />
-        </Across>
+        </Row>
       }
     >
       <LiveList
@@ -48,7 +48,7 @@ function FilteredDispensers({ initial }) {
             <Pills label="Status" options={STATUS_CHOICES} value={status} onChange={setStatus} />
           </>
         }
-        row={(dispenser) => <DispenserRow dispenser={dispenser} onOpen={open.dispenser} />}
+        row={(dispenser) => <DispenserRow dispenser={dispenser} onOpen={navigateTo.dispenser} />}
         empty={
           status || search ? (
             <EmptyState icon="search" title="No dispensers match" advice="Try another status, site or name." />

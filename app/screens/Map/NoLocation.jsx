@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { DispenserRow } from '../../components/common/DispenserRow';
 import { Pill } from '../../components/common/Pills';
-import { LiveList } from '../../components/common/Scroller';
 import { Sheet } from '../../components/common/Sheet';
-import { useGrowingList } from '../../hooks/useGrowingList';
-import { useOpen } from '../../hooks/useOpen';
-import { endpoints } from '../../services/endpoints';
+import { DispenserRow } from '../../components/forecourt/DispenserRow';
+import { LiveList } from '../../components/screen/Scroller';
+import { useInfiniteList } from '../../hooks/useInfiniteList';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { endpoints } from '../../store/endpoints';
 
 /** The dispensers that the map cannot show. */
 export function NoLocation({ site }) {
-  const open = useOpen();
-  const live = useGrowingList(endpoints.dispensers, { siteId: site?.id, located: false });
+  const navigateTo = useNavigateTo();
+  const live = useInfiniteList(endpoints.dispensers, { siteId: site?.id, located: false });
   const [listing, setListing] = useState(false);
   if (!live.data?.total) return null;
 
   function openDispenser(id) {
     setListing(false);
-    open.dispenser(id);
+    navigateTo.dispenser(id);
   }
 
   return (

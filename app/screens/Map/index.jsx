@@ -1,27 +1,30 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/common/Card';
-import { DispenserRow } from '../../components/common/DispenserRow';
 import { EmptyState } from '../../components/common/EmptyState';
-import { SiteFilter } from '../../components/common/Filter';
-import { Across, Down } from '../../components/common/Layout';
-import { Missing } from '../../components/common/LoadStates';
-import { PinMap } from '../../components/common/PinMap';
+import { Row, Column } from '../../components/common/Layout';
 import { RoundButton } from '../../components/common/RoundButton';
-import { TabScreen } from '../../components/common/Screen';
-import { Scroller } from '../../components/common/Scroller';
+import { DispenserRow } from '../../components/forecourt/DispenserRow';
+import { PinMap } from '../../components/forecourt/PinMap';
+import { SiteFilter } from '../../components/forecourt/SiteFilter';
+import { LoadingOrError } from '../../components/screen/LoadStates';
+import { TabScreen } from '../../components/screen/Screen';
+import { Scroller } from '../../components/screen/Scroller';
 import { GAP } from '../../constants/layout';
-import { useLive } from '../../hooks/useLive';
-import { useOpen } from '../../hooks/useOpen';
-import { endpoints } from '../../services/endpoints';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { endpoints } from '../../store/endpoints';
 import { regionAround } from '../../utils/geo';
 import { NoLocation } from './NoLocation';
 import { dispenserPin, sitePin } from './pins';
 
 /** One cluster for each site or, once a `site` is chosen, a pin for each of its dispensers. */
 function MapLevel({ site, onSiteChange }) {
-  const open = useOpen();
-  const live = useLive(site ? endpoints.dispensers : endpoints.map, site ? { siteId: site.id, located: true } : {});
+  const navigateTo = useNavigateTo();
+  const live = useLiveQuery(
+    site ? endpoints.dispensers : endpoints.map,
+    site ? { siteId: site.id, located: true } : {},
+  );
   const pins = useMemo(() => live.data?.items.map(site ? dispenserPin : sitePin) ?? [], [live.data, site]);
   const region = useMemo(() => regionAround(pins), [pins]);
   const [tapped, setTapped] = useState(null);
@@ -34,21 +37,21 @@ function MapLevel({ site, onSiteChange }) {
       live={live}
       actions={site && <RoundButton icon="zoom-out" label="Back to all sites" onPress={() => onSiteChange(null)} />}
       filters={
-        <Across>
+        <Row>
           <SiteFilter value={site} onChange={onSiteChange} />
           <NoLocation site={site} />
-        </Across>
+        </Row>
       }
     >
       {pins.length > 0 ? (
-        <Down fill>
+        <Column fill>
           <PinMap pins={pins} region={region} onPinPress={site ? setTapped : onSiteChange} />
           {dispenser && (
             <Card style={styles.floating}>
-              <DispenserRow dispenser={dispenser} onOpen={open.dispenser} />
+              <DispenserRow dispenser={dispenser} onOpen={navigateTo.dispenser} />
             </Card>
           )}
-        </Down>
+        </Column>
       ) : (
         <Scroller>
           {live.data ? (
@@ -58,7 +61,7 @@ function MapLevel({ site, onSiteChange }) {
               advice="An administrator sets positions in the Dispenser Editor."
             />
           ) : (
-            <Missing live={live} />
+            <LoadingOrError live={live} />
           )}
         </Scroller>
       )}

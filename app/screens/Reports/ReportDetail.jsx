@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
-import { Across } from '../../components/common/Layout';
-import { Spinner } from '../../components/common/LoadStates';
+import { Row } from '../../components/common/Layout';
 import { Notice } from '../../components/common/Notice';
-import { DetailScreen } from '../../components/common/Screen';
-import { LiveScroller } from '../../components/common/Scroller';
 import { Text } from '../../components/common/Text';
-import { useLive } from '../../hooks/useLive';
-import { endpoints } from '../../services/endpoints';
+import { Spinner } from '../../components/screen/LoadStates';
+import { DetailScreen } from '../../components/screen/Screen';
+import { LiveScroller } from '../../components/screen/Scroller';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { shareReportFile } from '../../services/reportFile';
+import { endpoints } from '../../store/endpoints';
 import { coverageOf, REPORT_STATES, REPORT_TYPES } from './kinds';
 import { Summary } from './Summary';
 
@@ -38,7 +38,7 @@ function DownloadButton({ report }) {
 
 export function ReportDetail({ route }) {
   const [waiting, setWaiting] = useState(true);
-  const live = useLive(
+  const live = useLiveQuery(
     endpoints.report,
     { id: route.params.id },
     { everyMs: waiting ? WAITING_REFRESH_MS : undefined },
@@ -50,10 +50,10 @@ export function ReportDetail({ route }) {
       <LiveScroller live={live}>
         {(report) => (
           <>
-            <Across spread wrap>
+            <Row spread wrap>
               <Text type="medium">{coverageOf(report)}</Text>
               <Chip {...REPORT_STATES[report.state]} />
-            </Across>
+            </Row>
             {waiting && <Spinner label="Generating the report" />}
             {report.state === 'failed' && <Notice message="This report failed. Go back and generate it again." />}
             {report.state === 'ready' && (

@@ -1,23 +1,23 @@
 import { useState } from 'react';
-import { reportForm } from '../../../inputs/forms';
+import { reportForm } from '../../../validation/forms';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { DateField } from '../../components/common/DateField';
-import { FieldPair } from '../../components/common/FieldPair';
-import { SiteFilter } from '../../components/common/Filter';
-import { SendFailure } from '../../components/common/Notice';
 import { Pills } from '../../components/common/Pills';
+import { SiteFilter } from '../../components/forecourt/SiteFilter';
+import { DateField } from '../../components/forms/DateField';
+import { FieldPair } from '../../components/forms/FieldPair';
+import { SendFailure } from '../../components/forms/SendFailure';
 import { useAction } from '../../hooks/useAction';
-import { ONCE, useLive } from '../../hooks/useLive';
+import { ONCE, useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServerNow } from '../../hooks/useServerNow';
-import { endpoints } from '../../services/endpoints';
+import { endpoints } from '../../store/endpoints';
 import { dateOf, wallTime } from '../../utils/times';
 import { REPORT_TYPES } from './kinds';
 
 /** Today at the chosen sites. Where they differ it is the phone's date, if any of them shares it. */
 function useSitesToday(site) {
   const phoneDate = dateOf(wallTime(useServerNow()));
-  const sites = useLive(endpoints.sites, { includeArchived: true }, ONCE).data?.items ?? [];
+  const sites = useLiveQuery(endpoints.sites, { includeArchived: true }, ONCE).data?.items ?? [];
   const dates = sites.filter(({ id }) => !site || id === site.id).map(({ date }) => date);
   return dates.length === 0 || dates.includes(phoneDate) ? phoneDate : dates[0];
 }

@@ -1,12 +1,12 @@
 import { BarChart, LineChart } from 'react-native-chart-kit/v2';
 import { Card } from '../../components/common/Card';
 import { axisFromZero, ChartFrame } from '../../components/common/ChartFrame';
-import { Facts } from '../../components/common/Facts';
-import { Meter } from '../../components/common/Meter';
-import { SEVERITIES } from '../../constants/vocabulary';
+import { KeyValueList } from '../../components/common/KeyValueList';
+import { ProgressRow } from '../../components/common/ProgressRow';
+import { SEVERITIES } from '../../constants/labels';
 import { formatMoney, formatNumber, formatVolume } from '../../utils/figures';
 import { formatDay, formatDuration } from '../../utils/times';
-import { dotted } from '../../utils/words';
+import { joinWithDots } from '../../utils/words';
 
 const MAX_BARS = 31;
 
@@ -59,7 +59,12 @@ const VIEWS = {
     chart:
       lowest.length > 0 &&
       lowest.map((row, index) => (
-        <Meter key={index} name={dotted(row.name, row.siteName)} value={`${row.uptime}%`} share={row.uptime / 100} />
+        <ProgressRow
+          key={index}
+          name={joinWithDots(row.name, row.siteName)}
+          value={`${row.uptime}%`}
+          share={row.uptime / 100}
+        />
       )),
   }),
 
@@ -74,9 +79,9 @@ const VIEWS = {
     chart:
       codes.length > 0 &&
       codes.map(({ code, severity, count }, index) => (
-        <Meter
+        <ProgressRow
           key={index}
-          name={dotted(code, SEVERITIES[severity].word)}
+          name={joinWithDots(code, SEVERITIES[severity].word)}
           value={formatNumber(count)}
           share={count / codes[0].count}
           tone={SEVERITIES[severity].tone}
@@ -90,7 +95,7 @@ export function Summary({ report }) {
   return (
     <>
       <Card title="Totals">
-        <Facts of={totals} />
+        <KeyValueList values={totals} />
       </Card>
       {chart && <Card title={title}>{chart}</Card>}
     </>

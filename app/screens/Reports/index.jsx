@@ -2,19 +2,19 @@ import { useState } from 'react';
 import { CardHeading } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
-import { Down } from '../../components/common/Layout';
+import { Column } from '../../components/common/Layout';
 import { ListRow } from '../../components/common/ListRow';
-import { Pager } from '../../components/common/Pager';
-import { TabScreen } from '../../components/common/Screen';
-import { LiveList } from '../../components/common/Scroller';
-import { useLive } from '../../hooks/useLive';
-import { endpoints } from '../../services/endpoints';
+import { Pager } from '../../components/screen/Pager';
+import { TabScreen } from '../../components/screen/Screen';
+import { LiveList } from '../../components/screen/Scroller';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { endpoints } from '../../store/endpoints';
 import { coverageOf, REPORT_STATES, REPORT_TYPES } from './kinds';
 import { ReportRequest } from './ReportRequest';
 
 export function Reports({ navigation }) {
   const [page, setPage] = useState(1);
-  const live = useLive(endpoints.reports, { page });
+  const live = useLiveQuery(endpoints.reports, { page });
   const open = ({ id }) => navigation.navigate('ReportDetail', { id });
 
   return (
@@ -22,10 +22,10 @@ export function Reports({ navigation }) {
       <LiveList
         live={live}
         header={
-          <Down gap="large">
+          <Column gap="large">
             <ReportRequest onCreated={open} />
             <CardHeading title="Past reports" />
-          </Down>
+          </Column>
         }
         row={(report) => (
           <ListRow

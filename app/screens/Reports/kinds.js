@@ -1,6 +1,6 @@
-import { countOf } from '../../utils/figures';
+import { pluralize } from '../../utils/figures';
 import { formatSpan } from '../../utils/times';
-import { dotted } from '../../utils/words';
+import { joinWithDots } from '../../utils/words';
 
 export const REPORT_TYPES = {
   sales_summary: { word: 'Sales summary', icon: 'trending-up' },
@@ -16,4 +16,4 @@ export const REPORT_STATES = {
 };
 
 export const coverageOf = ({ siteName, siteCount, from, to }) =>
-  dotted(siteName ?? countOf(siteCount, 'site'), formatSpan(from, to));
+  joinWithDots(siteName ?? pluralize(siteCount, 'site'), formatSpan(from, to));

@@ -2,8 +2,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { Pills } from '../../components/common/Pills';
-import { endpoints } from '../../services/endpoints';
 import { themeChosen } from '../../store/device';
+import { endpoints } from '../../store/endpoints';
 
 const THEMES = {
   light: { word: 'Light', icon: 'sun' },

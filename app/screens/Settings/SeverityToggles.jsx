@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Card } from '../../components/common/Card';
-import { SendFailure } from '../../components/common/Notice';
-import { SwitchRow } from '../../components/common/SwitchRow';
 import { Text } from '../../components/common/Text';
-import { SEVERITIES } from '../../constants/vocabulary';
-import { endpoints } from '../../services/endpoints';
+import { SendFailure } from '../../components/forms/SendFailure';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { SEVERITIES } from '../../constants/labels';
+import { endpoints } from '../../store/endpoints';
 
 export function SeverityToggles({ saved }) {
   const [save, { error }] = endpoints.savePreferences.useMutation();

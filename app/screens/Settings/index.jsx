@@ -2,9 +2,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
-import { DetailScreen } from '../../components/common/Screen';
-import { Scroller } from '../../components/common/Scroller';
-import { ROLES } from '../../constants/vocabulary';
+import { DetailScreen } from '../../components/screen/Screen';
+import { Scroller } from '../../components/screen/Scroller';
+import { ROLES } from '../../constants/labels';
 import { useAccountRefresh } from '../../hooks/useAccountRefresh';
 import { selectUser, signOut } from '../../store/session';
 import { AppearanceCard } from './AppearanceCard';
@@ -43,7 +43,7 @@ export function Settings({ navigation }) {
         )}
         <ListCard title="Account">
           <ListRow icon="user" title={user.email} subtitle={ROLES[user.role].word} />
-          <ListRow icon="key" title="Change password" onPress={goTo('OwnPassword')} />
+          <ListRow icon="key" title="Change password" onPress={goTo('PasswordEditor')} />
         </ListCard>
         <Button kind="tinted" tone="red" icon="log-out" title="Sign out" onPress={() => dispatch(signOut())} />
       </Scroller>

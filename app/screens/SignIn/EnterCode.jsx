@@ -1,11 +1,11 @@
-import { redeemForm } from '../../../inputs/forms';
-import { NewPasswordField, TextField } from '../../components/common/Field';
+import { redeemForm } from '../../../validation/forms';
 import { Notice } from '../../components/common/Notice';
-import { DetailScreen } from '../../components/common/Screen';
-import { Scroller } from '../../components/common/Scroller';
-import { Submit } from '../../components/common/Submit';
+import { NewPasswordField, TextField } from '../../components/forms/Field';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { DetailScreen } from '../../components/screen/Screen';
+import { Scroller } from '../../components/screen/Scroller';
 import { useServerForm } from '../../hooks/useServerForm';
-import { endpoints } from '../../services/endpoints';
+import { endpoints } from '../../store/endpoints';
 
 export function EnterCode({ navigation, route: { params } }) {
   const form = useServerForm({
@@ -35,7 +35,7 @@ export function EnterCode({ navigation, route: { params } }) {
           autoComplete="one-time-code"
         />
         <NewPasswordField form={form} />
-        <Submit form={form} title="Set password" />
+        <SubmitButton form={form} title="Set password" />
       </Scroller>
     </DetailScreen>
   );

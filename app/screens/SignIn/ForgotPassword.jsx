@@ -1,11 +1,11 @@
-import { forgotForm } from '../../../inputs/forms';
-import { TextField } from '../../components/common/Field';
-import { DetailScreen } from '../../components/common/Screen';
-import { Scroller } from '../../components/common/Scroller';
-import { Submit } from '../../components/common/Submit';
+import { forgotForm } from '../../../validation/forms';
 import { Text } from '../../components/common/Text';
+import { TextField } from '../../components/forms/Field';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { DetailScreen } from '../../components/screen/Screen';
+import { Scroller } from '../../components/screen/Scroller';
 import { useServerForm } from '../../hooks/useServerForm';
-import { endpoints } from '../../services/endpoints';
+import { endpoints } from '../../store/endpoints';
 
 export function ForgotPassword({ navigation, route }) {
   const form = useServerForm({
@@ -21,7 +21,7 @@ export function ForgotPassword({ navigation, route }) {
           Your administrator will see your request and can give you a code to set a new password. No email is sent.
         </Text>
         <TextField form={form} name="email" label="Email" kind="email" last />
-        <Submit form={form} title="Ask for a code" />
+        <SubmitButton form={form} title="Ask for a code" />
       </Scroller>
     </DetailScreen>
   );

@@ -1,17 +1,18 @@
 import { Image } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { signInForm } from '../../../inputs/forms';
+import { signInForm } from '../../../validation/forms';
 import { Button } from '../../components/common/Button';
-import { TextField } from '../../components/common/Field';
-import { Down } from '../../components/common/Layout';
-import { LoadFailure, Notice } from '../../components/common/Notice';
-import { Scroller } from '../../components/common/Scroller';
+import { Column } from '../../components/common/Layout';
+import { Notice } from '../../components/common/Notice';
 import { Text } from '../../components/common/Text';
+import { TextField } from '../../components/forms/Field';
+import { LoadFailure } from '../../components/screen/LoadFailure';
+import { Scroller } from '../../components/screen/Scroller';
 import { CORNER, GAP } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
 import { useServerForm } from '../../hooks/useServerForm';
-import { endpoints } from '../../services/endpoints';
+import { endpoints } from '../../store/endpoints';
 
 export function SignIn({ navigation, route: { params } }) {
   const styles = useStyles();
@@ -26,7 +27,7 @@ export function SignIn({ navigation, route: { params } }) {
   return (
     <SafeAreaView style={styles.page}>
       <Scroller contentStyle={styles.column}>
-        <Down gap="tight" style={styles.welcome}>
+        <Column gap="tight" style={styles.welcome}>
           <Image source={require('../../../assets/icon.png')} alt="" style={styles.mark} />
           <Text type="title" align="center" role="heading" aria-level={1}>
             Fuel Pump Monitoring
@@ -34,7 +35,7 @@ export function SignIn({ navigation, route: { params } }) {
           <Text tone="muted" align="center">
             Sign in to see your forecourt live.
           </Text>
-        </Down>
+        </Column>
         {expired && <Notice icon="clock" tone="amber" message="Your session has ended. Sign in again." />}
         {params?.passwordSet && (
           <Notice icon="check-circle" tone="green" message="Your password is set. Sign in with it." />
@@ -43,10 +44,10 @@ export function SignIn({ navigation, route: { params } }) {
         <TextField form={form} name="password" label="Password" kind="password" last />
         {form.failure && <LoadFailure error={form.failure} onRetry={form.submit} />}
         <Button title="Sign in" busy={form.busy} onPress={form.submit} />
-        <Down>
+        <Column>
           <Button kind="link" title="Forgot password?" onPress={goTo('ForgotPassword')} />
           <Button kind="link" title="I have a code" onPress={goTo('EnterCode')} />
-        </Down>
+        </Column>
       </Scroller>
     </SafeAreaView>
   );

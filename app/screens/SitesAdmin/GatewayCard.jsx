@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Age } from '../../components/common/Age';
 import { Card } from '../../components/common/Card';
-import { ConfirmButton } from '../../components/common/ConfirmButton';
-import { Facts } from '../../components/common/Facts';
+import { KeyValueList } from '../../components/common/KeyValueList';
 import { ListRow } from '../../components/common/ListRow';
-import { Secret } from '../../components/common/Secret';
-import { endpoints } from '../../services/endpoints';
+import { OneTimeSecret } from '../../components/common/OneTimeSecret';
+import { TimeAgo } from '../../components/forecourt/TimeAgo';
+import { ConfirmButton } from '../../components/forms/ConfirmButton';
+import { endpoints } from '../../store/endpoints';
 
 const ISSUE = { title: 'Issue gateway key' };
 const REPLACE = {
@@ -20,8 +20,8 @@ export function GatewayCard({ site: { id, hasGatewayKey, lastGatewayAt } }) {
   const [issued, setIssued] = useState(null);
   return (
     <Card title="Gateway">
-      <Facts of={{ 'Last called': lastGatewayAt ? <Age time={lastGatewayAt} /> : 'Never' }} />
-      {issued && <Secret label="Gateway key" value={issued.key} advice="Put it in the site’s gateway now." />}
+      <KeyValueList values={{ 'Last called': lastGatewayAt ? <TimeAgo time={lastGatewayAt} /> : 'Never' }} />
+      {issued && <OneTimeSecret label="Gateway key" value={issued.key} advice="Put it in the site’s gateway now." />}
       <ConfirmButton
         {...(hasGatewayKey || issued ? REPLACE : ISSUE)}
         icon="key"

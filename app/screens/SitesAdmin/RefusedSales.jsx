@@ -1,11 +1,11 @@
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
-import { PagedScreen } from '../../components/common/PagedScreen';
 import { Text } from '../../components/common/Text';
-import { endpoints } from '../../services/endpoints';
+import { PagedScreen } from '../../components/screen/PagedScreen';
+import { endpoints } from '../../store/endpoints';
 import { formatVolume } from '../../utils/figures';
 import { formatMoment, wallTime } from '../../utils/times';
-import { dotted } from '../../utils/words';
+import { joinWithDots } from '../../utils/words';
 
 export function RefusedSales({ route }) {
   return (
@@ -17,8 +17,8 @@ export function RefusedSales({ route }) {
         <ListRow
           icon="x-circle"
           tone="amber"
-          title={dotted(pump && `Pump ${pump}`, volume && formatVolume(volume)) || 'Unreadable sale'}
-          subtitle={dotted(formatMoment(wallTime(receivedAt)), externalId)}
+          title={joinWithDots(pump && `Pump ${pump}`, volume && formatVolume(volume)) || 'Unreadable sale'}
+          subtitle={joinWithDots(formatMoment(wallTime(receivedAt)), externalId)}
         >
           <Text>Reason: {reason}</Text>
         </ListRow>

@@ -1,12 +1,12 @@
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { ConfirmButton } from '../../components/common/ConfirmButton';
-import { Facts } from '../../components/common/Facts';
+import { KeyValueList } from '../../components/common/KeyValueList';
 import { Notice } from '../../components/common/Notice';
-import { DetailScreen } from '../../components/common/Screen';
-import { LiveScroller } from '../../components/common/Scroller';
-import { useLive } from '../../hooks/useLive';
-import { endpoints } from '../../services/endpoints';
+import { ConfirmButton } from '../../components/forms/ConfirmButton';
+import { DetailScreen } from '../../components/screen/Screen';
+import { LiveScroller } from '../../components/screen/Scroller';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { endpoints } from '../../store/endpoints';
 import { formatPosition } from '../../utils/figures';
 import { GatewayCard } from './GatewayCard';
 import { SiteDispensers } from './SiteDispensers';
@@ -22,7 +22,7 @@ const RESTORE = { title: 'Restore site', icon: 'rotate-ccw' };
 
 export function SiteDetail({ navigation, route }) {
   const { id } = route.params;
-  const live = useLive(endpoints.site, { id });
+  const live = useLiveQuery(endpoints.site, { id });
   return (
     <DetailScreen title={live.data?.name ?? 'Site'} live={live}>
       <LiveScroller live={live}>
@@ -36,7 +36,9 @@ export function SiteDetail({ navigation, route }) {
               />
             )}
             <Card title="Details">
-              <Facts of={{ 'Time zone': site.timeZone, Currency: site.currency, Position: formatPosition(site) }} />
+              <KeyValueList
+                values={{ 'Time zone': site.timeZone, Currency: site.currency, Position: formatPosition(site) }}
+              />
               <Button
                 kind="tinted"
                 icon="edit-2"

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
-import { Missing } from '../../components/common/LoadStates';
-import { useLive } from '../../hooks/useLive';
-import { endpoints } from '../../services/endpoints';
+import { LoadingOrError } from '../../components/screen/LoadStates';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { endpoints } from '../../store/endpoints';
 
 export function SiteDispensers({ site }) {
   const navigation = useNavigation();
-  const live = useLive(endpoints.dispensers, { siteId: site.id });
+  const live = useLiveQuery(endpoints.dispensers, { siteId: site.id });
   const edit = (id) => navigation.navigate('DispenserEditor', { id, site });
-  if (!live.data) return <Missing live={live} />;
+  if (!live.data) return <LoadingOrError live={live} />;
 
   return (
     <ListCard

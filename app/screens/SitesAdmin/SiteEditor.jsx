@@ -1,11 +1,11 @@
-import { siteForm } from '../../../inputs/forms';
-import { ChoiceField } from '../../components/common/ChoiceField';
-import { CoordinateFields } from '../../components/common/CoordinateFields';
-import { TextField } from '../../components/common/Field';
-import { FormScreen } from '../../components/common/FormScreen';
-import { ONCE, useLive } from '../../hooks/useLive';
+import { siteForm } from '../../../validation/forms';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { CoordinateFields } from '../../components/forms/CoordinateFields';
+import { TextField } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { ONCE, useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServerForm } from '../../hooks/useServerForm';
-import { endpoints } from '../../services/endpoints';
+import { endpoints } from '../../store/endpoints';
 
 const NEW_SITE = { name: '', timeZone: '', currency: '', lat: null, lng: null };
 
@@ -14,7 +14,7 @@ const currencyOption = ({ code, name }) => ({ id: code, name: code, detail: name
 
 export function SiteEditor({ route }) {
   const { id, name, timeZone, currency, lat, lng } = route.params.site ?? NEW_SITE;
-  const choices = useLive(endpoints.siteOptions, {}, ONCE);
+  const choices = useLiveQuery(endpoints.siteOptions, {}, ONCE);
   const form = useServerForm({
     schema: siteForm,
     values: { name, timeZone, currency, lat, lng },

@@ -2,14 +2,14 @@ import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
-import { DetailScreen } from '../../components/common/Screen';
-import { LiveList } from '../../components/common/Scroller';
-import { useLive } from '../../hooks/useLive';
-import { endpoints } from '../../services/endpoints';
-import { dotted } from '../../utils/words';
+import { DetailScreen } from '../../components/screen/Screen';
+import { LiveList } from '../../components/screen/Scroller';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { endpoints } from '../../store/endpoints';
+import { joinWithDots } from '../../utils/words';
 
 export function SitesAdmin({ navigation }) {
-  const live = useLive(endpoints.sites, { includeArchived: true });
+  const live = useLiveQuery(endpoints.sites, { includeArchived: true });
   return (
     <DetailScreen title="Sites Admin" live={live}>
       <LiveList
@@ -20,7 +20,7 @@ export function SitesAdmin({ navigation }) {
             icon={archived ? 'archive' : 'map-pin'}
             tone={archived ? 'grey' : 'green'}
             title={name}
-            subtitle={dotted(timeZone, currency)}
+            subtitle={joinWithDots(timeZone, currency)}
             aside={archived && <Chip word="Archived" />}
             onPress={() => navigation.navigate('SiteDetail', { id })}
           />

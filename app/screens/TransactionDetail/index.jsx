@@ -1,11 +1,11 @@
 import { Card } from '../../components/common/Card';
-import { Facts } from '../../components/common/Facts';
+import { KeyValueList } from '../../components/common/KeyValueList';
 import { Notice } from '../../components/common/Notice';
-import { DetailScreen } from '../../components/common/Screen';
-import { LiveScroller } from '../../components/common/Scroller';
+import { DetailScreen } from '../../components/screen/Screen';
+import { LiveScroller } from '../../components/screen/Scroller';
 import { SALE_FLAGS } from '../../constants/saleFlags';
-import { useLive } from '../../hooks/useLive';
-import { endpoints } from '../../services/endpoints';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { endpoints } from '../../store/endpoints';
 import { formatMoney, formatPrice, formatVolume } from '../../utils/figures';
 import { formatMoment } from '../../utils/times';
 
@@ -36,7 +36,7 @@ const factsOf = (sale) => ({
 });
 
 export function TransactionDetail({ route }) {
-  const live = useLive(endpoints.transaction, { id: route.params.id });
+  const live = useLiveQuery(endpoints.transaction, { id: route.params.id });
   return (
     <DetailScreen title="Transaction" live={live}>
       <LiveScroller live={live} tabIndex={0}>
@@ -50,7 +50,7 @@ export function TransactionDetail({ route }) {
             ))}
             {Object.entries(factsOf(sale)).map(([title, facts]) => (
               <Card key={title} title={title}>
-                <Facts of={facts} />
+                <KeyValueList values={facts} />
               </Card>
             ))}
           </>

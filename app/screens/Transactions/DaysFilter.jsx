@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { MAX_TRANSACTION_DAYS, transactionDays } from '../../../inputs/forms';
+import { MAX_TRANSACTION_DAYS, transactionDays } from '../../../validation/forms';
 import { Button } from '../../components/common/Button';
-import { DateField } from '../../components/common/DateField';
-import { FieldPair } from '../../components/common/FieldPair';
 import { Pill } from '../../components/common/Pills';
 import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
+import { DateField } from '../../components/forms/DateField';
+import { FieldPair } from '../../components/forms/FieldPair';
 import { formatSpan } from '../../utils/times';
 
 function DaysSheet({ value, onChoose, onClose }) {

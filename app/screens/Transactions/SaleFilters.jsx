@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Filter, SiteFilter } from '../../components/common/Filter';
-import { Across } from '../../components/common/Layout';
-import { endpoints } from '../../services/endpoints';
+import { Row } from '../../components/common/Layout';
+import { SiteFilter } from '../../components/forecourt/SiteFilter';
+import { Filter } from '../../components/forms/Filter';
+import { endpoints } from '../../store/endpoints';
 import { DaysFilter } from './DaysFilter';
 
 const dispenserOption = ({ id, name, siteName }) => ({ id, name, detail: siteName });
@@ -10,7 +11,7 @@ const gradeOption = (grade) => ({ id: grade, name: grade });
 export function SaleFilters({ filters, onChange }) {
   const atSite = { siteId: filters.site?.id };
   return (
-    <Across wrap style={styles.close}>
+    <Row wrap style={styles.close}>
       <SiteFilter value={filters.site} onChange={(site) => onChange({ site, dispenser: null })} />
       <Filter
         label="Dispenser"
@@ -31,7 +32,7 @@ export function SaleFilters({ filters, onChange }) {
         onChange={(grade) => onChange({ grade })}
       />
       <DaysFilter value={filters.days} onChange={(days) => onChange({ days })} />
-    </Across>
+    </Row>
   );
 }
 

@@ -1,27 +1,27 @@
 import { useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
-import { Pager } from '../../components/common/Pager';
-import { TabScreen } from '../../components/common/Screen';
-import { LiveList } from '../../components/common/Scroller';
-import { TransactionRow } from '../../components/common/TransactionRow';
-import { useLive } from '../../hooks/useLive';
-import { useOpen } from '../../hooks/useOpen';
-import { endpoints } from '../../services/endpoints';
-import { countOf } from '../../utils/figures';
+import { TransactionRow } from '../../components/forecourt/TransactionRow';
+import { Pager } from '../../components/screen/Pager';
+import { TabScreen } from '../../components/screen/Screen';
+import { LiveList } from '../../components/screen/Scroller';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { endpoints } from '../../store/endpoints';
+import { pluralize } from '../../utils/figures';
 import { SaleFilters } from './SaleFilters';
 
 // With no cursors, the first page follows new sales. Paging holds one reading: a cursor for each page up to this one.
 const LATEST = [];
 
 export function Transactions() {
-  const open = useOpen();
+  const navigateTo = useNavigateTo();
   const [filters, setFilters] = useState({});
   const [cursors, setCursors] = useState(LATEST);
   const { site, dispenser, grade, days } = filters;
   const page = cursors.length || 1;
 
-  const live = useLive(
+  const live = useLiveQuery(
     endpoints.transactions,
     cursors === LATEST
       ? { siteId: site?.id, dispenserId: dispenser?.id, grade: grade?.id, ...days }
@@ -42,7 +42,7 @@ export function Transactions() {
   return (
     <TabScreen
       title="Transactions"
-      subtitle={live.data ? `${countOf(live.data.total, 'sale')}, newest first` : 'Newest first'}
+      subtitle={live.data ? `${pluralize(live.data.total, 'sale')}, newest first` : 'Newest first'}
       live={live}
       filters={<SaleFilters filters={filters} onChange={filter} />}
     >
@@ -59,7 +59,7 @@ export function Transactions() {
             />
           )
         }
-        row={(sale) => <TransactionRow sale={sale} onOpen={open.transaction} />}
+        row={(sale) => <TransactionRow sale={sale} onOpen={navigateTo.transaction} />}
         empty={
           <EmptyState
             icon="list"

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Card } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
-import { ConfirmButton } from '../../components/common/ConfirmButton';
-import { Secret } from '../../components/common/Secret';
-import { endpoints } from '../../services/endpoints';
+import { OneTimeSecret } from '../../components/common/OneTimeSecret';
+import { ConfirmButton } from '../../components/forms/ConfirmButton';
+import { endpoints } from '../../store/endpoints';
 import { formatMoment, wallTime } from '../../utils/times';
 
 const DISABLE = {
@@ -16,7 +16,7 @@ const ENABLE = { title: 'Enable user', icon: 'user-check' };
 
 export function Code({ label, issued: { code, expiresAt }, email }) {
   return (
-    <Secret
+    <OneTimeSecret
       label={label}
       value={code}
       advice={`Pass it to ${email}, who enters it under “I have a code”. It works once, until ${formatMoment(wallTime(expiresAt))}.`}

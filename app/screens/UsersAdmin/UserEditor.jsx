@@ -1,21 +1,21 @@
 import { useController, useWatch } from 'react-hook-form';
-import { userForm } from '../../../inputs/forms';
-import { ChoiceField } from '../../components/common/ChoiceField';
-import { PillsField, TextField } from '../../components/common/Field';
-import { siteOption } from '../../components/common/Filter';
-import { FormScreen } from '../../components/common/FormScreen';
-import { FreshRecord } from '../../components/common/FreshRecord';
-import { SwitchRow } from '../../components/common/SwitchRow';
-import { ROLES } from '../../constants/vocabulary';
-import { ONCE, useLive } from '../../hooks/useLive';
+import { userForm } from '../../../validation/forms';
+import { siteOption } from '../../components/forecourt/SiteFilter';
+import { ChoiceField } from '../../components/forms/ChoiceField';
+import { PillsField, TextField } from '../../components/forms/Field';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { FreshRecord } from '../../components/screen/FreshRecord';
+import { ROLES } from '../../constants/labels';
+import { ONCE, useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServerForm } from '../../hooks/useServerForm';
-import { endpoints } from '../../services/endpoints';
+import { endpoints } from '../../store/endpoints';
 import { AccessCard, Code } from './AccessCard';
 
 const NEW_USER = { email: '', role: 'operator', siteIds: [], canControl: false };
 
 function OperatorFields({ form }) {
-  const sites = useLive(endpoints.sites, { includeArchived: true }, ONCE);
+  const sites = useLiveQuery(endpoints.sites, { includeArchived: true }, ONCE);
   const { field: canControl } = useController({ control: form.control, name: 'canControl' });
   return (
     <>

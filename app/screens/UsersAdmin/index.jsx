@@ -1,20 +1,20 @@
 import { Button } from '../../components/common/Button';
 import { Chip } from '../../components/common/Chip';
-import { Across } from '../../components/common/Layout';
+import { Row } from '../../components/common/Layout';
 import { ListRow } from '../../components/common/ListRow';
-import { DetailScreen } from '../../components/common/Screen';
-import { LiveList } from '../../components/common/Scroller';
-import { ROLES } from '../../constants/vocabulary';
-import { useLive } from '../../hooks/useLive';
-import { endpoints } from '../../services/endpoints';
-import { countOf } from '../../utils/figures';
-import { dotted } from '../../utils/words';
+import { DetailScreen } from '../../components/screen/Screen';
+import { LiveList } from '../../components/screen/Scroller';
+import { ROLES } from '../../constants/labels';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { endpoints } from '../../store/endpoints';
+import { pluralize } from '../../utils/figures';
+import { joinWithDots } from '../../utils/words';
 
 const reachOf = ({ role, siteIds, canControl }) =>
-  role === 'admin' ? 'all sites' : dotted(countOf(siteIds.length, 'site'), canControl && 'can lock');
+  role === 'admin' ? 'all sites' : joinWithDots(pluralize(siteIds.length, 'site'), canControl && 'can lock');
 
 export function UsersAdmin({ navigation }) {
-  const live = useLive(endpoints.users, {});
+  const live = useLiveQuery(endpoints.users, {});
   return (
     <DetailScreen title="Users Admin" live={live}>
       <LiveList
@@ -26,14 +26,14 @@ export function UsersAdmin({ navigation }) {
             icon="user"
             tone={user.disabled ? 'grey' : 'green'}
             title={user.email}
-            subtitle={dotted(ROLES[user.role].word, reachOf(user))}
+            subtitle={joinWithDots(ROLES[user.role].word, reachOf(user))}
             onPress={() => navigation.navigate('UserEditor', { id: user.id })}
           >
-            <Across wrap gap="tight">
+            <Row wrap gap="tight">
               {user.disabled && <Chip word="Disabled" />}
               {user.invited && <Chip tone="blue" word="Invited" />}
               {user.resetRequestedAt && <Chip tone="amber" icon="key" word="Asked for a reset code" />}
-            </Across>
+            </Row>
           </ListRow>
         )}
       />

@@ -2,9 +2,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { Console } from '../../../app/Console';
+import { App } from '../../../app/App';
 import { client } from '../../../app/services/http';
-import { tokenVault } from '../../../app/services/tokenVault';
+import { tokenStorage } from '../../../app/services/tokenStorage';
 import { createStore } from '../../../app/store';
 import * as sample from './replies';
 
@@ -31,7 +31,7 @@ client.defaults.adapter = async ({ method, url, params, data, headers }) => {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(sample.NOW) });
-  await Promise.all([AsyncStorage.clear(), tokenVault.clear()]);
+  await Promise.all([AsyncStorage.clear(), tokenStorage.clear()]);
   Object.assign(server, { calls: [], raised: [], down: false });
   server.replies = {
     'POST /auth/sign-in': () => ({ token: 'secret-token', user: sample.user }),
@@ -62,7 +62,7 @@ export async function tap(...names) {
 }
 
 async function launch() {
-  render(<Console store={createStore()} />);
+  render(<App store={createStore()} />);
   await wait();
 }
 

@@ -1,6 +1,6 @@
 // A real server with a clock that the test moves, and short ways to fill it through its API.
 import { fileURLToPath } from 'node:url';
-import { createClient, createSite, signIn } from '../../../server/scripts/apiClient.js';
+import { createClient, createSite, signIn } from '../../../server/simulator/apiClient.js';
 import { startServer } from '../../../server/start.js';
 
 /** A Wednesday: 15:30 in Berlin, where the sites are, and 09:30 on the phone. */

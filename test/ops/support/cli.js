@@ -5,8 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { scratchDatabase } from '../../server/support/database.js';
-import { afterTest, until } from './waiting.js';
 import { ADMIN } from './station.js';
+import { afterTest, until } from './waiting.js';
 
 export const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 

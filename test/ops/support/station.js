@@ -1,4 +1,4 @@
-import { createClient, createSite, signIn } from '../../../server/scripts/apiClient.js';
+import { createClient, createSite, signIn } from '../../../server/simulator/apiClient.js';
 import { sale } from '../../server/support/events.js';
 import { ADMIN } from '../../server/support/server.js';
 
