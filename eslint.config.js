@@ -11,6 +11,10 @@ const bareTransaction = {
   message: 'Use inTransaction or inSnapshot from server/database/sql.js.',
 };
 
+const neverImport = (folder) => ({
+  'no-restricted-imports': ['error', { patterns: [`**/${folder}`, `**/${folder}/*`] }],
+});
+
 export default [
   { ignores: ['dist/', 'build/', 'data/', '.expo/'] },
   ...expo,
@@ -29,4 +33,6 @@ export default [
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['app/**'], ignores: ['app/constants/**'], rules: { 'no-restricted-syntax': ['error', colourLiteral] } },
   { files: ['app/**'], ignores: ['app/services/**'], rules: { 'no-restricted-imports': ['error', 'axios'] } },
+  { files: ['app/services/**', 'app/components/common/**'], rules: neverImport('store') },
+  { files: ['server/{controllers,ingest,jobs,models,rules,services,views}/**'], rules: neverImport('middleware') },
 ];

@@ -1,10 +1,10 @@
 import { pino } from 'pino';
-import { createFirstAdmin } from './administrators.js';
 import { createApp } from './app.js';
 import { migrate, openDatabase } from './database/index.js';
 import { startReportRunner } from './jobs/reportRunner.js';
 import { listen } from './listen.js';
 import { readSigningSecret } from './models/sessions.js';
+import { createFirstAdmin } from './services/administrators.js';
 import { createPasswords } from './services/passwords.js';
 import { createThrottle } from './services/throttle.js';
 import { createTokens } from './services/tokens.js';

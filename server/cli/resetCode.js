@@ -1,4 +1,4 @@
-import { issueAdminCode } from '../administrators.js';
+import { issueAdminCode } from '../services/administrators.js';
 import { readSettings } from './settings.js';
 import { withDatabase } from './storedData.js';
 

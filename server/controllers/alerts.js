@@ -5,15 +5,15 @@ import { scopeOf } from '../models/scope.js';
 import { ALERTS } from '../services/wakeups.js';
 import { alertView } from '../views/alerts.js';
 import { listView } from '../views/lists.js';
-import { lockRecord, reading, writing } from './helpers.js';
+import { lockRecord, withSnapshot, withTransaction } from './helpers.js';
 
-export const list = reading(async ({ db, user, input }) => {
+export const list = withSnapshot(async ({ db, user, input }) => {
   const scope = await scopeOf(db, user, input.siteId);
   const items = await newestAlerts(db, scope, input).limit(input.limit);
   return listView({ items, total: await countAlerts(db, scope, input) }, alertView);
 });
 
-export const acknowledge = writing(async (call) => {
+export const acknowledge = withTransaction(async (call) => {
   const { db, user, id, input } = call;
   const { record: alert } = await lockRecord(call, () => findAlert(db, id), { thing: 'alert' });
   if (alert.state === 'resolved') throw conflict('already_resolved', 'This alert has already cleared');
@@ -36,7 +36,7 @@ export function feed(call) {
       if (position === latest) return { items: [], cursor: String(position) };
     }
     const { user } = woken ? await identify() : call;
-    const alerts = await alertsOpenedAfter(db, await scopeOf(db, user), position);
+    const alerts = await alertsOpenedAfter(db, await scopeOf(db, user), { after: position });
     return { items: alerts.map(alertView), cursor: String(alerts.at(-1)?.seq ?? position) };
   });
 }

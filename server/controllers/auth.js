@@ -1,9 +1,9 @@
 import { inTransaction } from '../database/sql.js';
 import { invalid, noAccess, unauthorized } from '../errors.js';
-import { hasSites } from '../middleware/callers.js';
 import { audit } from '../models/audit.js';
 import { endSession, endSessionsOf, findSessionUser, openSession } from '../models/sessions.js';
 import * as users from '../models/users.js';
+import { hasSites } from '../rules/access.js';
 import { userView } from '../views/users.js';
 
 const wrongCredentials = () => unauthorized('Wrong email or password');
@@ -21,7 +21,7 @@ export async function signIn({ db, now, input: { email, password }, address, pas
     const { passwordHash } = await users.lockUser(trx, account.id);
     if (passwordHash !== account.passwordHash) throw wrongCredentials();
     const session = await openSession(trx, account.id, now);
-    const user = await findSessionUser(trx, session.id);
+    const user = await findSessionUser(trx, { sessionId: session.id });
     if (user.disabled || !hasSites(user)) throw noAccess();
     return { token: tokens.sign(session, now), user: userView(await users.findUserWithSites(trx, user.id)) };
   });

@@ -6,9 +6,9 @@ import { checkRecord } from '../models/scope.js';
 import { progressOf } from '../rules/commands.js';
 import { commandsAt } from '../services/wakeups.js';
 import { commandView } from '../views/commands.js';
-import { lockRecord, writing } from './helpers.js';
+import { lockRecord, withTransaction } from './helpers.js';
 
-const store = writing(async (call) => {
+const store = withTransaction(async (call) => {
   const { db, user, id, now } = call;
   const { type, reason = null } = call.input;
   const { record: dispenser, site } = await lockRecord(call, () => findDispenser(db, id, now), { thing: 'dispenser' });

@@ -1,11 +1,13 @@
 import { countOpenAlerts } from '../models/alerts.js';
-import { readDashboard } from '../models/dashboard.js';
+import { readDayFigures } from '../models/dayFigures.js';
+import { readLiveStatus } from '../models/liveStatus.js';
 import { scopeOf } from '../models/scope.js';
 import { dashboardView } from '../views/dashboard.js';
-import { reading } from './helpers.js';
+import { withSnapshot } from './helpers.js';
 
-export const show = reading(async ({ db, user, input: { siteId }, now }) => {
-  const figures = await readDashboard(db, await scopeOf(db, user, siteId), now);
-  const openAnywhere = siteId ? await countOpenAlerts(db, await scopeOf(db, user)) : figures.openAlerts;
-  return dashboardView(figures, openAnywhere, now);
+export const show = withSnapshot(async ({ db, user, input: { siteId }, now }) => {
+  const live = await readLiveStatus(db, await scopeOf(db, user, siteId), now);
+  const figures = await readDayFigures(db, live.sites, now);
+  const openAnywhere = siteId ? await countOpenAlerts(db, await scopeOf(db, user)) : live.openAlerts;
+  return dashboardView(live, figures, openAnywhere, now);
 });

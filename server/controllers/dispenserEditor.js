@@ -1,13 +1,14 @@
 import { conflict, invalid } from '../errors.js';
 import { applyAwaitingSales } from '../ingest/index.js';
 import { audit } from '../models/audit.js';
+import { readDispenserDetail } from '../models/dispenserDetail.js';
 import { deleteDispenser, findDispenser, findPump, insertDispenser, updateDispenser } from '../models/dispensers.js';
 import { nozzlesOf, replaceNozzles } from '../models/nozzles.js';
 import { latestSalesOf } from '../models/sales.js';
 import { lockSite } from '../models/sites.js';
 import { fromThousandths, toThousandths } from '../rules/decimals.js';
-import { detailOf } from './dispensers.js';
-import { changesTo, checkPosition, lockRecord, writing } from './helpers.js';
+import { dispenserDetailView } from '../views/dispensers.js';
+import { changesTo, checkPosition, lockRecord, withTransaction } from './helpers.js';
 
 const lockDispenser = (call) =>
   lockRecord(call, () => findDispenser(call.db, call.id, call.now), { thing: 'dispenser', history: true });
@@ -17,6 +18,11 @@ const nozzleRows = (nozzles) =>
     .map((nozzle) => ({ ...nozzle, unitPrice: toThousandths(nozzle.unitPrice) }))
     .sort((a, b) => a.number - b.number);
 
+const nozzleValues = (nozzles) => nozzles.map(({ number, grade, unitPrice }) => ({ number, grade, unitPrice }));
+
+const detailOf = async (db, id, now) =>
+  dispenserDetailView(await readDispenserDetail(db, await findDispenser(db, id, now)), now);
+
 const inWords = (nozzles) =>
   nozzles.map(({ number, grade, unitPrice }) => `${number} ${grade} at ${fromThousandths(unitPrice)}`);
 
@@ -25,7 +31,7 @@ async function checkPumpIsFree(db, siteId, pumpNumber) {
   if (holder) throw conflict('pump_taken', `${holder.name} already has pump number ${pumpNumber}`, 'pumpNumber');
 }
 
-export const create = writing(async (call) => {
+export const create = withTransaction(async (call) => {
   const { db, now } = call;
   const { nozzles = [], ...fields } = call.input;
   const site = await lockSite(db, fields.siteId);
@@ -36,30 +42,33 @@ export const create = writing(async (call) => {
   await replaceNozzles(db, id, nozzleRows(nozzles));
   await audit(call, 'dispenser_create', id, { ...call.input, siteName: site.name });
   await applyAwaitingSales({ db, site, now }, fields.pumpNumber);
-  return detailOf({ ...call, id });
+  return detailOf(db, id, now);
 });
 
-export const update = writing(async (call) => {
+export const update = withTransaction(async (call) => {
   const { db, id, now } = call;
   const { nozzles, ...fields } = call.input;
   const { record: current, site } = await lockDispenser(call);
   const before = await nozzlesOf(db, [id]);
   const after = nozzles ? nozzleRows(nozzles) : before;
-  const changes = changesTo({ ...current, nozzles: inWords(before) }, { ...fields, nozzles: inWords(after) });
-  if (!changes) return detailOf(call);
+  const changes = changesTo({ ...current, nozzles: nozzleValues(before) }, { ...fields, nozzles: nozzleValues(after) });
+  if (!changes) return detailOf(db, id, now);
 
   if (changes.siteId) throw invalid('siteId', "A dispenser can't move to another site");
   if (changes.pumpNumber) await checkPumpIsFree(db, site.id, fields.pumpNumber);
   checkPosition({ ...current, ...fields });
 
   await updateDispenser(db, id, { name: current.name, ...fields });
-  if (changes.nozzles) await replaceNozzles(db, id, after);
+  if (changes.nozzles) {
+    await replaceNozzles(db, id, after);
+    changes.nozzles = { from: inWords(before), to: inWords(after) };
+  }
   await audit(call, 'dispenser_edit', id, { name: current.name, siteName: site.name, changes });
   if (changes.pumpNumber) await applyAwaitingSales({ db, site, now }, fields.pumpNumber);
-  return detailOf(call);
+  return detailOf(db, id, now);
 });
 
-export const remove = writing(async (call) => {
+export const remove = withTransaction(async (call) => {
   const { db, id } = call;
   const { record, site } = await lockDispenser(call);
   const [sale] = await latestSalesOf(db, id, 1);

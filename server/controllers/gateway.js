@@ -3,25 +3,24 @@ import { applyEvents } from '../ingest/index.js';
 import { pendingCommandsAt } from '../models/commands.js';
 import { dispensersAt } from '../models/dispensers.js';
 import { nozzlesOf } from '../models/nozzles.js';
-import { findSite, lockSite } from '../models/sites.js';
-import { noteGatewayCall } from '../models/statusCounts.js';
+import { findSite, lockSite, noteGatewayCall } from '../models/sites.js';
 import { readEvent } from '../schemas/events.js';
 import { ALERTS, commandsAt } from '../services/wakeups.js';
 import { gatewayCommandView } from '../views/commands.js';
 import { gatewaySiteView } from '../views/sites.js';
-import { reading } from './helpers.js';
+import { withSnapshot } from './helpers.js';
 
 // These describe only the present, and the next heartbeat says it again, so they need not wait for the disk.
-const FLEETING = ['heartbeat', 'sale-start'];
+const TRANSIENT_TYPES = ['heartbeat', 'sale-start'];
 
 export async function postEvents({ db, siteId, input, now, wakeups }) {
   const events = input.events.map(readEvent);
   async function store(trx) {
     const outcome = await applyEvents({ db: trx, site: await lockSite(trx, siteId), now }, events);
-    await noteGatewayCall(trx, siteId, now);
+    await noteGatewayCall(trx, { id: siteId, now });
     return outcome;
   }
-  const durable = events.some(({ type }) => !FLEETING.includes(type));
+  const durable = events.some(({ type }) => !TRANSIENT_TYPES.includes(type));
   const { results, raisedAlert } = await inTransaction(db, store, { durable });
   if (raisedAlert) wakeups.announce(ALERTS);
   return { results };
@@ -35,7 +34,7 @@ export const pollCommands = ({ db, siteId, input, clock, response, wakeups, iden
     return { items: commands.map((command) => gatewayCommandView(command, now)) };
   });
 
-export const showSite = reading(async ({ db, siteId }) => {
+export const showSite = withSnapshot(async ({ db, siteId }) => {
   const dispensers = await dispensersAt(db, siteId);
   const dispenserIds = dispensers.map(({ id }) => id);
   return gatewaySiteView(await findSite(db, siteId), dispensers, await nozzlesOf(db, dispenserIds));

@@ -4,10 +4,10 @@ import { checkRecord } from '../models/scope.js';
 import { lockSite } from '../models/sites.js';
 
 /** Gives a controller one consistent view of the database as its `db`. */
-export const reading = (controller) => (call) => inSnapshot(call.db, (db) => controller({ ...call, db }));
+export const withSnapshot = (controller) => (call) => inSnapshot(call.db, (db) => controller({ ...call, db }));
 
 /** Gives a controller a transaction as its `db`. The reply is sent after the commit, and a refusal undoes it all. */
-export const writing = (controller) => (call) => inTransaction(call.db, (db) => controller({ ...call, db }));
+export const withTransaction = (controller) => (call) => inTransaction(call.db, (db) => controller({ ...call, db }));
 
 /** The fields of `input` that differ from `current`, each as `{ from, to }`, or null if none does. */
 export function changesTo(current, input) {

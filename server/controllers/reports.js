@@ -6,7 +6,7 @@ import { countUnfinishedBy, findReport, findReportFile, insertReport, pageOfRepo
 import { scopeOf } from '../models/scope.js';
 import { listView } from '../views/lists.js';
 import { fileNameOf, listedReportView, reportView } from '../views/reports.js';
-import { reading, writing } from './helpers.js';
+import { withSnapshot, withTransaction } from './helpers.js';
 
 const MAX_UNFINISHED = 20;
 
@@ -17,7 +17,7 @@ async function checkedReport({ db, user, id }) {
   throw forbidden("This report covers a site that you don't have access to");
 }
 
-const queue = writing(async (call) => {
+const queue = withTransaction(async (call) => {
   const { db, user, input, now } = call;
   const scope = await scopeOf(db, user, input.siteId, { history: true });
   if ((await countUnfinishedBy(db, user.id)) >= MAX_UNFINISHED) {
@@ -34,7 +34,7 @@ export async function create(call) {
   return reportView(report);
 }
 
-export const list = reading(async ({ db, user, input }) =>
+export const list = withSnapshot(async ({ db, user, input }) =>
   listView(await pageOfReports(db, await scopeOf(db, user), input.page), listedReportView),
 );
 

@@ -8,7 +8,7 @@ import { currencies, timeZones } from '../rules/siteOptions.js';
 import { digestOf, newGatewayKey } from '../services/secrets.js';
 import { listView } from '../views/lists.js';
 import { refusedSaleView, siteView } from '../views/sites.js';
-import { changesTo, checkPosition, reading, writing } from './helpers.js';
+import { changesTo, checkPosition, withSnapshot, withTransaction } from './helpers.js';
 
 export async function list({ db, user, input, now }) {
   const scope = await scopeOf(db, user);
@@ -20,13 +20,13 @@ export const show = async ({ db, user, id, now }) => siteView(await checkSite(db
 
 export const options = () => ({ timeZones, currencies });
 
-export const create = writing(async (call) => {
+export const create = withTransaction(async (call) => {
   const site = await insertSite(call.db, call.input);
   await audit(call, 'site_create', site.id, call.input);
   return siteView(site, call.now);
 });
 
-export const update = writing(async (call) => {
+export const update = withTransaction(async (call) => {
   const { db, id, input, now } = call;
   const current = siteView(found(await lockSite(db, id), 'site'), now);
   const changes = changesTo(current, input);
@@ -41,14 +41,14 @@ export const update = writing(async (call) => {
   return siteView(site, now);
 });
 
-export const issueGatewayKey = writing(async (call) => {
+export const issueGatewayKey = withTransaction(async (call) => {
   const key = newGatewayKey();
   const site = found(await updateSite(call.db, call.id, { gatewayKeyHash: digestOf(key) }), 'site');
   await audit(call, 'site_key', site.id, { name: site.name });
   return { key };
 });
 
-export const refusedSales = reading(async ({ db, user, id, input }) => {
+export const refusedSales = withSnapshot(async ({ db, user, id, input }) => {
   await checkSite(db, user, id, { history: true });
   return listView(await pageOfRefusedSales(db, id, input.page), refusedSaleView);
 });

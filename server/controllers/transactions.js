@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../database/sql.js';
+import { PAGE_SIZE } from '../../validation/paging.js';
 import { invalid } from '../errors.js';
 import { lastNumber } from '../models/counters.js';
 import { findDispenser } from '../models/dispensers.js';
@@ -7,10 +7,10 @@ import { findSale } from '../models/sales.js';
 import { checkRecord, scopeOf } from '../models/scope.js';
 import { gradesSold } from '../models/totals.js';
 import { compareNames } from '../rules/names.js';
-import { cursorAt } from '../schemas/requests.js';
+import { cursorAt } from '../schemas/transactions.js';
 import { listView } from '../views/lists.js';
 import { transactionView } from '../views/transactions.js';
-import { reading } from './helpers.js';
+import { withSnapshot } from './helpers.js';
 
 const history = true;
 
@@ -23,7 +23,7 @@ async function scopeFor({ db, user, now }, { siteId, dispenserId }) {
   return { siteId: dispenser.siteId };
 }
 
-export const list = reading(async (call) => {
+export const list = withSnapshot(async (call) => {
   const { db } = call;
   const { page, cursor, ...asked } = call.input;
   const filters = cursor?.filters ?? asked;

@@ -5,7 +5,7 @@ import * as users from '../models/users.js';
 import { compareNames } from '../rules/names.js';
 import { listView } from '../views/lists.js';
 import { codeView, userView } from '../views/users.js';
-import { changesTo, reading, writing } from './helpers.js';
+import { changesTo, withSnapshot, withTransaction } from './helpers.js';
 
 const viewOf = async (db, id) => userView(found(await users.findUserWithSites(db, id), 'user'));
 
@@ -18,13 +18,13 @@ async function checkedFields({ db, id, input }) {
   return { ...input, siteIds };
 }
 
-export const list = reading(async ({ db }) => {
+export const list = withSnapshot(async ({ db }) => {
   const all = await users.listUsersWithSites(db);
   all.sort((a, b) => compareNames(a.email, b.email));
   return listView(all, userView);
 });
 
-export const invite = writing(async (call) => {
+export const invite = withTransaction(async (call) => {
   const { db, now } = call;
   await users.lockAccounts(db);
   const fields = await checkedFields(call);
@@ -33,7 +33,7 @@ export const invite = writing(async (call) => {
   return { user: await viewOf(db, id), ...codeView(await users.issueCode(db, id, now)) };
 });
 
-export const update = writing(async (call) => {
+export const update = withTransaction(async (call) => {
   const { db, id } = call;
   await users.lockAccounts(db);
   const current = await viewOf(db, id);
@@ -49,9 +49,9 @@ export const update = writing(async (call) => {
   return viewOf(db, id);
 });
 
-export const issueCode = writing(async (call) => {
-  const { db, id, now, reason } = call;
+export const issueCode = withTransaction(async (call) => {
+  const { db, id, now } = call;
   const { email } = found(await users.findUser(db, id), 'user');
-  await audit(call, 'user_code', id, { email, reason });
+  await audit(call, 'user_code', id, { email });
   return codeView(await users.issueCode(db, id, now));
 });

@@ -4,7 +4,7 @@ import { hasLiveSale, NO_LIVE_SALE, offlineFrom, startedSale } from '../rules/li
 import { applyReportedLock } from './locks.js';
 import { ACCEPTED, onPump } from './results.js';
 
-export function openHeartbeats(batch) {
+export function createHeartbeatHandlers(batch) {
   const { db, now, change } = batch;
   const endedSpells = [];
 

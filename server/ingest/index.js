@@ -3,17 +3,17 @@ import { dispensersAt, saveReported } from '../models/dispensers.js';
 import { takeAwaitingPump } from '../models/refusedSales.js';
 import { applyTally } from '../models/totals.js';
 import { Tally } from '../rules/tally.js';
-import { openAlerts } from './alerts.js';
-import { openHeartbeats } from './heartbeats.js';
+import { createAlertHandlers } from './alerts.js';
+import { createHeartbeatHandlers } from './heartbeats.js';
 import { applyCommandResult } from './locks.js';
 import { refused } from './results.js';
-import { openSales } from './sales.js';
+import { createSaleHandlers } from './sales.js';
 
 // Saved in this order by every batch, so that two sites never wait for each other's counters.
-const SUBJECTS = [
-  { open: openHeartbeats, types: ['heartbeat', 'sale-start'] },
-  { open: openAlerts, types: ['alert', 'alert-resolved'] },
-  { open: openSales, types: ['transaction', 'void', 'unreadable-sale'] },
+const HANDLER_GROUPS = [
+  { create: createHeartbeatHandlers, types: ['heartbeat', 'sale-start'] },
+  { create: createAlertHandlers, types: ['alert', 'alert-resolved'] },
+  { create: createSaleHandlers, types: ['transaction', 'void', 'unreadable-sale'] },
 ];
 const REPLAY_CHUNK = 1000;
 
@@ -36,12 +36,12 @@ export async function applyEvents({ db, site, now }, events) {
     'command-result': (event) => applyCommandResult(batch, event),
   };
   const saves = [];
-  for (const { open, types } of SUBJECTS) {
+  for (const { create, types } of HANDLER_GROUPS) {
     const own = events.filter(({ type }) => types.includes(type));
     if (own.length === 0) continue;
-    const subject = await open(batch, own);
-    Object.assign(handlers, subject.handlers);
-    saves.push(subject.save);
+    const group = await create(batch, own);
+    Object.assign(handlers, group.handlers);
+    saves.push(group.save);
   }
 
   const results = [];

@@ -1,7 +1,7 @@
 import { nozzlesOf, saveTotalizers } from '../models/nozzles.js';
 import { keepRefusals } from '../models/refusedSales.js';
-import { loadEarlyVoids } from '../models/remembered.js';
-import { insertSales, markVoided, salesKnownAs } from '../models/sales.js';
+import { findSalesByExternalId, insertSales, markVoided } from '../models/sales.js';
+import { loadEarlyVoids } from '../models/seenIds.js';
 import { applyTally } from '../models/totals.js';
 import { endsLiveSale, NO_LIVE_SALE } from '../rules/liveness.js';
 import { isSameSale, saleFrom } from '../rules/sales.js';
@@ -11,9 +11,11 @@ import { ACCEPTED, DUPLICATE, refused, unknownPump } from './results.js';
 
 const REUSED_ID = 'externalId was already used for a sale with another pump, volume or end time';
 
-export async function openSales({ db, site, now, pumps, change }, events) {
+export async function createSaleHandlers({ db, site, now, pumps, change }, events) {
   const externalIds = events.map(({ externalId }) => externalId).filter(Boolean);
-  const known = new Map((await salesKnownAs(db, site.id, externalIds)).map((sale) => [sale.externalId, sale]));
+  const known = new Map(
+    (await findSalesByExternalId(db, { siteId: site.id, externalIds })).map((sale) => [sale.externalId, sale]),
+  );
   const earlyVoids = await loadEarlyVoids(db, site.id, externalIds);
 
   const nozzles = new Map(); // by dispenser, then by number

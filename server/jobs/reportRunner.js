@@ -1,6 +1,6 @@
 import { isOutage, locationForWorker } from '../database/index.js';
-import { loggable } from '../middleware/errors.js';
 import { claimReport, finishReport, updateClaimed } from '../models/reports.js';
+import { loggable } from '../services/logging.js';
 import { createWorkerPool } from '../services/workerPool.js';
 
 const LEASE_MS = 15_000;

@@ -1,15 +1,15 @@
 // Who may call an endpoint. Each check gives what the controller learns of its caller, or refuses.
+import { mayControl } from '../../validation/permissions.js';
 import { forbidden, noAccess, unauthorized } from '../errors.js';
 import { findSessionUser } from '../models/sessions.js';
 import { findSiteByKey } from '../models/sites.js';
+import { hasSites } from '../rules/access.js';
 import { digestOf } from '../services/secrets.js';
-
-export const hasSites = (account) => account.role === 'admin' || account.anySiteId !== null;
 
 export const anyone = async () => ({});
 
 export async function siteGateway({ db }, bearer) {
-  const site = bearer && (await findSiteByKey(db, digestOf(bearer)));
+  const site = bearer && (await findSiteByKey(db, { keyHash: digestOf(bearer) }));
   if (!site) throw unauthorized('The gateway key is missing, wrong or replaced');
   return { siteId: site.id };
 }
@@ -17,7 +17,7 @@ export async function siteGateway({ db }, bearer) {
 /** Anyone whose token is still good, even if they have lost their access. */
 export async function tokenHolder({ db, tokens, clock }, bearer) {
   const sessionId = bearer && tokens.sessionIdOf(bearer, clock());
-  const user = sessionId && (await findSessionUser(db, sessionId));
+  const user = sessionId && (await findSessionUser(db, { sessionId }));
   if (!user) throw unauthorized('Your session has ended. Sign in again.');
   return { user };
 }
@@ -36,10 +36,8 @@ const enabled = narrowed(
 
 export const staff = narrowed(enabled, hasSites, noAccess);
 
-export const staffWithControl = narrowed(
-  staff,
-  ({ role, canControl }) => role === 'admin' || canControl,
-  () => forbidden("You don't have permission to lock or unlock dispensers"),
+export const staffWithControl = narrowed(staff, mayControl, () =>
+  forbidden("You don't have permission to lock or unlock dispensers"),
 );
 
 export const admin = narrowed(

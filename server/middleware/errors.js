@@ -1,8 +1,6 @@
 import { isOutage } from '../database/index.js';
 import { Refusal } from '../errors.js';
-
-/** What is safe to log of an error. A driver's other fields can quote whole rows. */
-export const loggable = ({ code, message, stack }) => ({ error: { code, message, stack } });
+import { loggable } from '../services/logging.js';
 
 function refusalFor(error) {
   if (error instanceof Refusal) return error;

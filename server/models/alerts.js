@@ -1,9 +1,9 @@
-import { prepared, UNBOUND } from '../database/prepared.js';
-import { inList, saveRows } from '../database/sql.js';
+import { param, UNBOUND } from '../database/prepared.js';
+import { countOf, inList, saveRows } from '../database/sql.js';
+import { alertKey } from '../rules/alerts.js';
 import { takeNumbers } from './counters.js';
-import { within } from './scope.js';
+import { preparedWithin, within } from './scope.js';
 
-export const SEVERITIES = ['info', 'warning', 'critical'];
 const UNRESOLVED = ['open', 'acknowledged'];
 export const ALERT_STATES = [...UNRESOLVED, 'resolved'];
 const FEED_LIMIT = 1000;
@@ -27,26 +27,31 @@ function matching(query, scope, { state, severity }) {
 
 export const newestAlerts = (db, scope, filters) => newestFirst(db).modify(matching, scope, filters);
 
-const counted = prepared((db, scope, filters) => withSites(db).modify(matching, scope, filters).count({ count: '*' }));
+export const countAlerts = (db, scope, filters) => countOf(withSites(db).modify(matching, scope, filters));
 
-export const countAlerts = async (db, scope, filters) => (await counted(db, scope, filters))[0].count;
+const openAlertCount = preparedWithin((db, scope) =>
+  withSites(db).modify(matching, scope, { state: 'open' }).count({ count: '*' }).first(),
+);
 
-export const countOpenAlerts = (db, scope) => countAlerts(db, scope, { state: 'open' });
+export const countOpenAlerts = async (db, scope) => (await openAlertCount(db, scope)).count;
 
 export const unresolvedAlertsOf = (db, dispenserId) =>
   newestFirst(db).where({ dispenserId }).whereIn('state', UNRESOLVED);
 
-export const unresolvedAlertsAt = (db, siteId, codes) =>
-  db('alerts')
+/** A site's unresolved alerts with these codes, for `raiseAlert` and `resolveAlert` to change. */
+export async function loadAlertBatch(trx, siteId, codes) {
+  const stored = await trx('alerts')
     .where({ siteId })
     .whereIn('state', UNRESOLVED)
-    .where(inList(db, 'code', codes));
+    .where(inList(trx, 'code', codes));
+  return { siteId, unresolved: new Map(stored.map((alert) => [alertKey(alert), alert])), changed: new Set() };
+}
 
-export const alertsOpenedAfter = prepared((db, scope, after) =>
+export const alertsOpenedAfter = preparedWithin((db, scope) =>
   described(db)
     .modify(within, scope)
     .where({ state: 'open' })
-    .where('seq', '>', after)
+    .where('seq', '>', param('after'))
     .orderBy('seq')
     .limit(FEED_LIMIT, UNBOUND),
 );
@@ -56,11 +61,11 @@ export const alertCountsDuring = (db, siteId, { start, end }) =>
     .select('code', 'severity')
     .count({ count: '*', resolved: 'resolvedAt' })
     .where({ siteId })
-    .whereIn('state', ALERT_STATES) // lets the index reach the range of times
+    .whereIn('state', ALERT_STATES) // so that the (siteId, state, raisedAt) index is used
     .whereBetween('raisedAt', [start, end - 1])
     .groupBy('code', 'severity');
 
-// A dispenser carries its counts of critical alerts, so that its status is a matter of its own row.
+// Each dispenser stores its counts of critical alerts, so that its status needs no join.
 function recountCritical(trx, dispenserIds) {
   const critical = (states) =>
     trx('alerts')
@@ -84,6 +89,14 @@ export async function saveAlerts(trx, alerts) {
     trx,
     alerts.map(({ dispenserId }) => dispenserId),
   );
+}
+
+/** Stores a batch's changes. Gives true if it added to the feed, which the caller announces after the commit. */
+export async function saveAlertBatch(trx, { changed }) {
+  const alerts = [...changed];
+  const raised = alerts.some(({ seq }) => seq === null);
+  await saveAlerts(trx, alerts);
+  return raised;
 }
 
 export async function acknowledgeAlert(trx, { id, dispenserId }, ackBy, ackNote) {

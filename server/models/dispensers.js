@@ -1,12 +1,11 @@
 import { v7 as uuid } from 'uuid';
 import { searchKey } from '../../validation/searchKey.js';
-import { prepared } from '../database/prepared.js';
+import { param, prepared } from '../database/prepared.js';
 import { countOf, saveRows } from '../database/sql.js';
-import { NO_LIVE_SALE } from '../rules/liveness.js';
+import { liveCutoffs, NO_LIVE_SALE, STATUSES } from '../rules/liveness.js';
 import { within } from './scope.js';
 import { bySiteName } from './sites.js';
-import { statusAt } from './status.js';
-import { packedCountsAt, unpackCounts } from './statusCounts.js';
+import { statusSql } from './status.js';
 
 const LISTED = ['id', 'siteId', 'name', 'pumpNumber', 'lat', 'lng', 'firmware', 'lockedFlag', 'lastSeenAt'];
 const REPORTED = ['lastSeenAt', 'firmware', 'lockedFlag', 'lockChangedAt', 'lockChangedAtSite'];
@@ -15,6 +14,8 @@ const rowOf = (fields) => (fields.name ? { ...fields, searchName: searchKey(fiel
 
 const withSites = (db) => db('dispensers').join('sites', 'sites.id', 'dispensers.siteId');
 
+const statusAt = (db, now) => statusSql(db, liveCutoffs(now));
+
 const withStatus = (db, now) => withSites(db).select({ siteName: 'sites.name', status: statusAt(db, now) });
 
 export const findDispenser = (db, id, now) =>
@@ -22,7 +23,13 @@ export const findDispenser = (db, id, now) =>
 
 export const findPump = (db, siteId, pumpNumber) => db('dispensers').where({ siteId, pumpNumber }).first();
 
-export const dispensersAt = prepared((db, siteId) => db('dispensers').where({ siteId }).orderBy('pumpNumber'));
+const siteDispensers = prepared((db) =>
+  db('dispensers')
+    .where({ siteId: param('siteId') })
+    .orderBy('pumpNumber'),
+);
+
+export const dispensersAt = (db, siteId) => siteDispensers(db, { siteId });
 
 function matching(db, scope, { status, pattern, located }, now) {
   const query = withStatus(db, now)
@@ -38,12 +45,10 @@ function matching(db, scope, { status, pattern, located }, now) {
   return query;
 }
 
-const allMatching = prepared(matching);
-
 export async function listDispensers(db, scope, { search, limit, ...others }, now) {
   const filters = { ...others, pattern: search && `%${searchKey(search).replace(/[!%_]/g, '!$&')}%` };
   const query = () => matching(db, scope, filters, now);
-  const items = await (limit ? query().limit(limit) : allMatching(db, scope, filters, now));
+  const items = await (limit ? query().limit(limit) : query());
   return { items, total: items.length === limit ? await countOf(query()) : items.length };
 }
 
@@ -51,14 +56,15 @@ export async function listDispensers(db, scope, { search, limit, ...others }, no
 export async function listClusters(db, scope, now) {
   // Averaging directions keeps a site that straddles the 180th meridian in its place.
   const meanDirection = 'degrees(atan2(avg(sin(radians(dispensers.lng))), avg(cos(radians(dispensers.lng)))))';
+  const countOfStatus = (status) => db.raw('count(*) filter (where ? = ?) as ??', [statusAt(db, now), status, status]);
   const rows = await withSites(db)
-    .select('sites.id', 'sites.name', { lng: db.raw(meanDirection), counts: packedCountsAt(db, now) })
+    .select('sites.id', 'sites.name', { lng: db.raw(meanDirection) }, ...STATUSES.map(countOfStatus))
     .avg({ lat: 'dispensers.lat' })
     .whereNotNull('dispensers.lat')
     .modify(within, scope)
     .groupBy('sites.sortName', 'sites.id')
     .modify(bySiteName);
-  return rows.map((row) => ({ ...row, counts: unpackCounts(row.counts) }));
+  return rows.map(({ id, name, lat, lng, ...counts }) => ({ id, name, lat, lng, counts }));
 }
 
 export async function insertDispenser(db, fields, now) {

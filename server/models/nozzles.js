@@ -1,14 +1,16 @@
 import { v7 as uuid } from 'uuid';
-import { prepared } from '../database/prepared.js';
+import { param, prepared } from '../database/prepared.js';
 import { inList, saveRows } from '../database/sql.js';
 
 const key = ['dispenserId', 'number'];
 
-export const nozzlesOf = prepared((db, dispenserIds) =>
+const nozzlesOfDispensers = prepared((db) =>
   db('nozzles')
-    .where(inList(db, 'dispenserId', dispenserIds))
+    .where(inList(db, 'dispenserId', param('dispenserIds')))
     .orderBy(key),
 );
+
+export const nozzlesOf = (db, dispenserIds) => nozzlesOfDispensers(db, { dispenserIds });
 
 export const saveTotalizers = (db, nozzles) =>
   saveRows(db, 'nozzles', nozzles, { key, replace: ['totalizer', 'totalizerAt'] });

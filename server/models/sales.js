@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { v7 as uuid } from 'uuid';
-import { prepared } from '../database/prepared.js';
+import { param, prepared } from '../database/prepared.js';
 import { inList, saveRows } from '../database/sql.js';
 import { takeNumbers } from './counters.js';
 
@@ -22,10 +22,10 @@ export const salesNumbered = (db, numbers) =>
 export const latestSalesOf = (db, dispenserId, count) =>
   described(db).where({ dispenserId }).modify(newestFirst).limit(count);
 
-export const salesKnownAs = prepared((db, siteId, externalIds) =>
+export const findSalesByExternalId = prepared((db) =>
   db('sales')
-    .where({ siteId })
-    .where(inList(db, 'externalId', externalIds)),
+    .where({ siteId: param('siteId') })
+    .where(inList(db, 'externalId', param('externalIds'))),
 );
 
 /** Stores rows from `saleFrom`, giving each its `seq` and `id`. The caller brings the totals up to date. */

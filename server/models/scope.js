@@ -1,11 +1,12 @@
 // Which sites a user may see. Every query for a user narrows itself with a scope from here.
+import { param, prepared } from '../database/prepared.js';
 import { forbidden, found, notFound } from '../errors.js';
 
 const assignedTo = (userId) => (query) => query.select('siteId').from('user_sites').where('userId', userId);
 
 /**
  * Refuses unless the user may see the site. An archived site counts as gone, except that administrators may still
- * reach its `history`. `thing` is what to call missing.
+ * reach its `history`. `thing` names the record in a 404's message.
  */
 export async function checkSite(db, user, siteId, { history = false, thing = 'site' } = {}) {
   const site = found(await db('sites').where('id', siteId).first(), thing);
@@ -35,6 +36,17 @@ export function within(query, { siteId, operatorId }) {
   if (siteId) query.where('sites.id', siteId);
   else query.whereRaw('not sites.archived');
   if (operatorId) query.whereIn('sites.id', assignedTo(operatorId));
+}
+
+/** `prepared` for a query that takes a scope, whose SQL differs by the kind of scope. Gives `(db, scope, values)`. */
+export function preparedWithin(build) {
+  const forSite = prepared((db) => build(db, { siteId: param('siteId') }));
+  const forOperator = prepared((db) => build(db, { operatorId: param('operatorId') }));
+  const forAdmin = prepared((db) => build(db, {}));
+  return (db, { siteId, operatorId }, values) => {
+    if (siteId) return forSite(db, { ...values, siteId });
+    return operatorId ? forOperator(db, { ...values, operatorId }) : forAdmin(db, values);
+  };
 }
 
 export const siteIdsWithin = (db, scope) => db('sites').select('sites.id').modify(within, scope);

@@ -1,9 +1,9 @@
 import { v7 as uuid } from 'uuid';
-import { prepared, UNBOUND } from '../database/prepared.js';
+import { param, prepared, UNBOUND } from '../database/prepared.js';
 import { DAY } from '../rules/time.js';
 import { siteIdsWithin } from './scope.js';
 
-const SESSION_LIFETIME = 14 * DAY;
+const SESSION_LIFETIME_MS = 14 * DAY;
 
 export async function readSigningSecret(db) {
   const { value } = await db('secrets').where({ name: 'signing' }).first();
@@ -11,16 +11,16 @@ export async function readSigningSecret(db) {
 }
 
 /** The user behind a session as they are now, with `anySiteId` null if none of their sites is in use. */
-export const findSessionUser = prepared((db, sessionId) => {
+export const findSessionUser = prepared((db) => {
   const anySiteId = siteIdsWithin(db, { operatorId: db.ref('users.id') }).limit(1, UNBOUND);
   return db('sessions')
     .join('users', 'users.id', 'sessions.userId')
-    .where('sessions.id', sessionId)
+    .where('sessions.id', param('sessionId'))
     .first('users.id', 'email', 'role', 'canControl', 'disabled', { sessionId: 'sessions.id', anySiteId });
 });
 
 export async function openSession(db, userId, now) {
-  const session = { id: uuid(), userId, expiresAt: now + SESSION_LIFETIME };
+  const session = { id: uuid(), userId, expiresAt: now + SESSION_LIFETIME_MS };
   await db('sessions').where({ userId }).where('expiresAt', '<=', now).delete();
   await db('sessions').insert(session);
   return session;

@@ -1,5 +1,5 @@
 import { v7 as uuid } from 'uuid';
-import { prepared } from '../database/prepared.js';
+import { param, prepared } from '../database/prepared.js';
 import { countOf, inList } from '../database/sql.js';
 import { sortKey } from '../rules/names.js';
 import { within } from './scope.js';
@@ -14,22 +14,37 @@ export const listSites = (db, scope) => listAllSites(db).modify(within, scope);
 
 export const findSite = (db, id) => db('sites').where({ id }).first();
 
-export const findSiteByKey = prepared((db, gatewayKeyHash) => db('sites').where({ gatewayKeyHash }).first('id'));
+export const findSiteByKey = prepared((db) =>
+  db('sites')
+    .where({ gatewayKeyHash: param('keyHash') })
+    .first('id'),
+);
 
 export const allSitesExist = async (db, ids) =>
   (await countOf(db('sites').where(inList(db, 'id', ids)))) === ids.length;
 
-/** Whatever changes a site's dispensers, sales, alerts or commands takes this lock first. It voids the kept counts. */
-export const lockSite = (trx, id) => updateSite(trx, id, { countsHoldUntil: null });
+const selectForUpdate = prepared((trx) =>
+  trx('sites')
+    .where({ id: param('id') })
+    .forNoKeyUpdate()
+    .first(),
+);
+
+/** Locks a site's row and gives it. Whatever changes its dispensers, sales, alerts or commands does this first. */
+export const lockSite = (trx, id) => selectForUpdate(trx, { id });
+
+export const noteGatewayCall = prepared((trx) =>
+  trx('sites')
+    .where({ id: param('id') })
+    .update({ lastGatewayAt: param('now') }),
+);
 
 export async function insertSite(db, fields) {
   const [site] = await db('sites').insert({ id: uuid(), ...rowOf(fields) }, '*');
   return site;
 }
 
-const updateRow = prepared((db, id, row) => db('sites').where({ id }).update(row, '*'));
-
 export async function updateSite(db, id, changes) {
-  const [site] = await updateRow(db, id, rowOf(changes));
+  const [site] = await db('sites').where({ id }).update(rowOf(changes), '*');
   return site;
 }

@@ -1,5 +1,5 @@
 // The running totals that spare every reader a scan of the sales. Writers hold the site's lock.
-import { prepared } from '../database/prepared.js';
+import { param, prepared } from '../database/prepared.js';
 import { inList, saveRows } from '../database/sql.js';
 import { sumOfTotals, Tally } from '../rules/tally.js';
 import { refusalsByArrival } from './refusedSales.js';
@@ -25,10 +25,10 @@ function siteDayRow(day, stored) {
 }
 
 const storedOn = (table) =>
-  prepared((db, siteId, dates) =>
+  prepared((db) =>
     db(table)
-      .where({ siteId })
-      .where(inList(db, 'date', dates)),
+      .where({ siteId: param('siteId') })
+      .where(inList(db, 'date', param('dates'))),
   );
 const siteDaysOn = storedOn('site_days');
 const gradeDaysOn = storedOn('grade_days');
@@ -37,8 +37,9 @@ const byDateAndGrade = (rows) => new Map(rows.map((row) => [row.date + (row.grad
 
 export async function applyTally(trx, { site: { id: siteId }, days }) {
   if (days.size === 0) return;
-  const storedDays = byDateAndGrade(await siteDaysOn(trx, siteId, [...days.keys()]));
-  const storedGrades = byDateAndGrade(await gradeDaysOn(trx, siteId, [...days.keys()]));
+  const dates = [...days.keys()];
+  const storedDays = byDateAndGrade(await siteDaysOn(trx, { siteId, dates }));
+  const storedGrades = byDateAndGrade(await gradeDaysOn(trx, { siteId, dates }));
 
   const siteDays = [];
   const gradeDays = [];
@@ -75,9 +76,8 @@ export async function rebuildTotals(trx, siteId) {
   await applyTally(trx, tally);
 }
 
-export const gradeTotals = prepared((db, siteId, from, to) =>
-  db('grade_days').where({ siteId }).whereBetween('date', [from, to]).where('sales', '>', 0),
-);
+export const gradeTotals = (db, siteId, from, to) =>
+  db('grade_days').where({ siteId }).whereBetween('date', [from, to]).where('sales', '>', 0);
 
 export const gradesSold = (db, scope) =>
   db('site_grades').whereIn('siteId', siteIdsWithin(db, scope)).distinct().pluck('grade');

@@ -3,7 +3,7 @@ import { countOf, holdLock, saveRows } from '../database/sql.js';
 import { DAY } from '../rules/time.js';
 import { digestOf, newCode } from '../services/secrets.js';
 
-const CODE_LIFETIME = 3 * DAY;
+const CODE_LIFETIME_MS = 3 * DAY;
 const DEFAULT_ALERT_PREFS = JSON.stringify({ info: false, warning: false, critical: true });
 
 /** Taken before adding or changing a user, since unique emails and the last administrator concern them all. */
@@ -57,7 +57,7 @@ export async function insertUser(db, { siteIds, ...fields }, now) {
 /** Gives the user a new one-time code in place of any other, which answers their request for a reset. */
 export async function issueCode(db, id, now) {
   const { code, codeHash } = newCode();
-  const expiresAt = now + CODE_LIFETIME;
+  const expiresAt = now + CODE_LIFETIME_MS;
   await updateUser(db, id, { codeHash, codeExpiresAt: expiresAt, resetRequestedAt: null });
   return { code, expiresAt };
 }

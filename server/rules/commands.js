@@ -1,8 +1,8 @@
-import { SILENCE_LIMIT } from './liveness.js';
+import { SILENCE_LIMIT_MS } from './liveness.js';
 
-export const COMMAND_TIMEOUT = 30_000;
+export const COMMAND_TIMEOUT_MS = 30_000;
 
-export const expiryOf = (command) => command.issuedAt + COMMAND_TIMEOUT;
+export const expiryOf = (command) => command.issuedAt + COMMAND_TIMEOUT_MS;
 
 /** A command's `state` and `doneAt` now. Nothing has to run for a command to time out. */
 export const progressOf = (command, now) =>
@@ -15,4 +15,4 @@ export const explainsLockChange = (command, dispenser, type, now) =>
   command?.type === type &&
   command.obeyed === null &&
   command.issuedAt >= (dispenser.lockChangedAt ?? 0) &&
-  now <= expiryOf(command) + SILENCE_LIMIT;
+  now <= expiryOf(command) + SILENCE_LIMIT_MS;

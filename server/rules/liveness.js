@@ -1,8 +1,10 @@
-// How long news of a pump, its live sale or its gateway stays good.
+// When a pump counts as offline, a live sale as expired and a gateway as silent.
 import { MINUTE } from './time.js';
 
-export const SILENCE_LIMIT = 90_000;
-export const LIVE_SALE_LIMIT = 30 * MINUTE;
+export const STATUSES = ['fueling', 'idle', 'offline', 'locked', 'alert'];
+
+export const SILENCE_LIMIT_MS = 90_000;
+const LIVE_SALE_LIMIT_MS = 30 * MINUTE;
 
 export const NO_LIVE_SALE = {
   saleSeenAt: null,
@@ -12,7 +14,13 @@ export const NO_LIVE_SALE = {
   saleAmount: null,
 };
 
-export const hasLiveSale = ({ saleSeenAt }, now) => saleSeenAt !== null && now - saleSeenAt < LIVE_SALE_LIMIT;
+/** A pump is online if seen at or after `heartbeatCutoff`, and its sale is live if seen after `liveSaleCutoff`. */
+export const liveCutoffs = (now) => ({
+  heartbeatCutoff: now - SILENCE_LIMIT_MS,
+  liveSaleCutoff: now - LIVE_SALE_LIMIT_MS,
+});
+
+export const hasLiveSale = ({ saleSeenAt }, now) => saleSeenAt > liveCutoffs(now).liveSaleCutoff;
 
 export const startedSale = (nozzle, now) => ({
   saleSeenAt: now,
@@ -24,13 +32,13 @@ export const startedSale = (nozzle, now) => ({
 
 /** A sale from a gateway's backlog is not the end of the one now running. */
 export const endsLiveSale = ({ saleStartedAt }, sale) =>
-  saleStartedAt !== null && sale.endedAt >= saleStartedAt - SILENCE_LIMIT;
+  saleStartedAt !== null && sale.endedAt >= saleStartedAt - SILENCE_LIMIT_MS;
 
 /** When a dispenser goes, or went, offline if no further heartbeat comes. */
 export const offlineFrom = ({ lastSeenAt, createdAt }) =>
-  lastSeenAt === null ? createdAt : lastSeenAt + SILENCE_LIMIT;
+  lastSeenAt === null ? createdAt : lastSeenAt + SILENCE_LIMIT_MS;
 
 export function gatewayState(lastGatewayAt, now) {
   if (lastGatewayAt === null) return 'never';
-  return now - lastGatewayAt > SILENCE_LIMIT ? 'silent' : 'live';
+  return now - lastGatewayAt > SILENCE_LIMIT_MS ? 'silent' : 'live';
 }

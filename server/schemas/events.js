@@ -1,7 +1,7 @@
 // What a gateway's events may hold. A refusal is final, so anything with one clear meaning is taken: numbers as text
 // and the reverse, null or blank for an optional field, float noise, and descriptions that are padded or too long.
 import { z } from 'zod';
-import { SEVERITIES } from '../models/alerts.js';
+import { SEVERITIES } from '../rules/alerts.js';
 import { toThousandths } from '../rules/decimals.js';
 
 const MAX_EVENTS = 1000;

@@ -1,7 +1,7 @@
 import { tooMany } from '../errors.js';
 import { MINUTE } from '../rules/time.js';
 
-const WINDOW = 15 * MINUTE;
+const WINDOW_MS = 15 * MINUTE;
 const FAILURES_FROM_ONE_ADDRESS = 10;
 const FAILURES_FROM_ANYWHERE = 50;
 const MAX_WAITING = 100;
@@ -15,7 +15,7 @@ export function createThrottle(clock) {
 
   function recordOf(account) {
     for (const [name, { waiting, triedAt }] of accounts) {
-      if (waiting > 0 || triedAt > clock() - WINDOW) break;
+      if (waiting > 0 || triedAt > clock() - WINDOW_MS) break;
       accounts.delete(name);
     }
     const record = accounts.get(account) ?? { failures: [], waiting: 0, turn: Promise.resolve() };
@@ -25,11 +25,11 @@ export function createThrottle(clock) {
   }
 
   async function judge(record, address, check) {
-    record.failures = record.failures.filter(({ at }) => at > clock() - WINDOW);
+    record.failures = record.failures.filter(({ at }) => at > clock() - WINDOW_MS);
     const fromHere = record.failures.filter((failure) => failure.address === address);
     const blocking = fromHere.at(-FAILURES_FROM_ONE_ADDRESS) ?? record.failures.at(-FAILURES_FROM_ANYWHERE);
     if (blocking) {
-      const wait = blocking.at + WINDOW - clock();
+      const wait = blocking.at + WINDOW_MS - clock();
       throw tooMany(`Too many failed attempts. Try again in ${Math.ceil(wait / MINUTE)} min.`, Math.ceil(wait / 1000));
     }
     const result = await check();

@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import supertest from 'supertest';
-import { issueAdminCode } from '../../server/administrators.js';
+import { issueAdminCode } from '../../server/services/administrators.js';
 import { startServer } from '../../server/start.js';
 import { clientOf, promptly } from './support/client.js';
 import { scratchDatabase } from './support/database.js';

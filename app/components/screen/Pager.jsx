@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { PAGE_SIZE } from '../../../validation/paging';
 import { GAP } from '../../constants/layout';
 import { formatNumber } from '../../utils/figures';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
-
-const PAGE_SIZE = 25;
 
 export function Pager({ page, total = 0, onChange }) {
   const pages = Math.max(page, Math.ceil(total / PAGE_SIZE));

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { mayControl } from '../../../validation/permissions';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Text } from '../../components/common/Text';
@@ -51,7 +52,7 @@ export function LockControl({ dispenser, offline }) {
   const user = useSelector(selectUser);
   const [confirming, setConfirming] = useState(null);
   const [sent, setSent] = useState(null);
-  const allowed = user?.role === 'admin' || user?.canControl;
+  const allowed = user && mayControl(user);
 
   // The command just sent counts until a reading includes it, so the button is never free in between.
   const command = sent && !(dispenser.command?.issuedAt >= sent.issuedAt) ? sent : dispenser.command;

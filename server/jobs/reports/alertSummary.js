@@ -1,4 +1,5 @@
-import { alertCountsDuring, SEVERITIES } from '../../models/alerts.js';
+import { alertCountsDuring } from '../../models/alerts.js';
+import { SEVERITIES } from '../../rules/alerts.js';
 import { compareNames } from '../../rules/names.js';
 import { spanOfDays } from '../../rules/time.js';
 

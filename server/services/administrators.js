@@ -1,10 +1,11 @@
-// The two ways in that need no signed-in administrator. Both are open only to whoever runs the server.
+// Creating the first administrator and resetting a locked-out one, for whoever runs the server.
 import { randomBytes } from 'node:crypto';
-import * as field from '../validation/fields.js';
-import { issueCode } from './controllers/users.js';
-import { inTransaction } from './database/sql.js';
-import { Refusal } from './errors.js';
-import { findUserByEmail, hasUsers, insertUser, lockAccounts } from './models/users.js';
+import * as field from '../../validation/fields.js';
+import { inTransaction } from '../database/sql.js';
+import { Refusal } from '../errors.js';
+import { audit } from '../models/audit.js';
+import { findUserByEmail, hasUsers, insertUser, issueCode, lockAccounts } from '../models/users.js';
+import { codeView } from '../views/users.js';
 
 function setting(name, rule, value) {
   const { data, error } = rule.safeParse(value);
@@ -33,5 +34,8 @@ export async function issueAdminCode(db, typedEmail, now = Date.now()) {
   if (user?.role !== 'admin' || user.disabled) {
     throw new Refusal(404, 'not_found', `No active administrator has the email ${email}.`);
   }
-  return issueCode({ db, id: user.id, now, reason: "Issued from the server's command line" });
+  return inTransaction(db, async (trx) => {
+    await audit({ db: trx, now }, 'user_code', user.id, { email, reason: "Issued from the server's command line" });
+    return codeView(await issueCode(trx, user.id, now));
+  });
 }
