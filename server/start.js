@@ -2,6 +2,7 @@ import { pino } from 'pino';
 import { createApp } from './app.js';
 import { migrate, openDatabase } from './database/index.js';
 import { startReportRunner } from './jobs/reportRunner.js';
+import { startScheduler } from './jobs/scheduler.js';
 import { listen } from './listen.js';
 import { readSigningSecret } from './models/sessions.js';
 import { createFirstAdmin } from './services/administrators.js';
@@ -13,7 +14,7 @@ import { createWakeups } from './services/wakeups.js';
 /**
  * Migrates the database and serves the API, and the browser build in `webDir` if given. With neither `databaseUrl`
  * nor `dataDir` the database is in memory. `now` is the server's only clock. `createdAdmin` is set when this start
- * made the first administrator.
+ * made the first administrator. With `timedJobs: false` the periodic jobs run only on `runJobs()`.
  */
 export async function startServer(settings = {}) {
   const { host = '127.0.0.1', port = 0, databaseUrl, dataDir, now = Date.now } = settings;
@@ -24,10 +25,11 @@ export async function startServer(settings = {}) {
   const throttles = { passwords: createThrottle(clock), codes: createThrottle(clock) };
   const services = { db, clock, logger, throttles, passwords: createPasswords() };
   let http;
+  let scheduler;
   let stopping;
 
   async function stop() {
-    await Promise.all([http?.close(), services.wakeups?.close(), services.reportRunner?.close()]);
+    await Promise.all([http?.close(), services.wakeups?.close(), services.reportRunner?.close(), scheduler?.close()]);
     await services.passwords.close();
     await db.destroy();
   }
@@ -41,7 +43,8 @@ export async function startServer(settings = {}) {
     const serve = async () => (http = await listen(createApp(services, settings), { host, port }));
     services.ready = serve().then(() => createFirstAdmin(services, settings.admin));
     const createdAdmin = await services.ready;
-    return { url: http.url, db, createdAdmin, close: () => (stopping ??= stop()) };
+    scheduler = await startScheduler(services, { timed: settings.timedJobs });
+    return { url: http.url, db, createdAdmin, runJobs: scheduler.runJobs, close: () => (stopping ??= stop()) };
   } catch (error) {
     await stop();
     throw error;

@@ -15,7 +15,12 @@ export async function startStation() {
   let ahead = START - Date.now();
   let salesMade = 0;
   const now = () => Date.now() + ahead;
-  const server = await startServer({ now, webDir: WEB_DIR, admin: { email: ADMIN, password: PASSWORD } });
+  const server = await startServer({
+    now,
+    timedJobs: false,
+    webDir: WEB_DIR,
+    admin: { email: ADMIN, password: PASSWORD },
+  });
   const admin = await signIn(server.url, { email: ADMIN, password: PASSWORD });
 
   async function patch(path, body) {
@@ -75,6 +80,7 @@ export async function startStation() {
   return {
     url: server.url,
     close: server.close,
+    runJobs: server.runJobs,
     now,
     skip: (ms) => (ahead += ms),
     admin: { ...admin, patch },

@@ -17,7 +17,7 @@ export class TestServer {
   #users = 0;
 
   async start(settings) {
-    this.settings = { now: () => this.time, admin: ADMIN, ...this.settings, ...settings };
+    this.settings = { now: () => this.time, admin: ADMIN, timedJobs: false, ...this.settings, ...settings };
     Object.assign(this, await startServer(this.settings));
     this.nobody = clientOf(this);
     this.admin ??= await this.signIn(ADMIN);
