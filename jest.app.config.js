@@ -4,7 +4,7 @@ import iosPreset from 'jest-expo/ios/jest-preset.js';
 const UNTRANSPILED =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux';
 
-const project = ({ watchPlugins, ...preset }) => ({
+const project = ({ watchPlugins, passWithNoTests, ...preset }) => ({
   ...preset,
   roots: ['<rootDir>/app', '<rootDir>/test/app'],
   testMatch: ['<rootDir>/test/app/**/*.test.js?(x)'],
