@@ -35,7 +35,7 @@ export async function startServer(settings = {}) {
   }
 
   try {
-    await migrate(db);
+    await migrate(db, { now: clock(), report: (text) => logger.info(text) });
     services.tokens = createTokens(await readSigningSecret(db));
     services.wakeups = await createWakeups({ db, databaseUrl, logger });
     services.reportRunner = startReportRunner({ db, location, clock, logger });

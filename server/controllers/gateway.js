@@ -4,6 +4,7 @@ import { pendingCommandsAt } from '../models/commands.js';
 import { dispensersAt } from '../models/dispensers.js';
 import { nozzlesOf } from '../models/nozzles.js';
 import { findSite, lockSite, noteGatewayCall } from '../models/sites.js';
+import { backlogReachedBy } from '../rules/backlog.js';
 import { readEvent } from '../schemas/events.js';
 import { ALERTS, commandsAt } from '../services/wakeups.js';
 import { gatewayCommandView } from '../views/commands.js';
@@ -17,7 +18,7 @@ export async function postEvents({ db, siteId, input, now, wakeups }) {
   const events = input.events.map(readEvent);
   async function store(trx) {
     const outcome = await applyEvents({ db: trx, site: await lockSite(trx, siteId), now }, events);
-    await noteGatewayCall(trx, { id: siteId, now });
+    await noteGatewayCall(trx, { id: siteId, now, backlogReachedAt: backlogReachedBy(events, now) });
     return outcome;
   }
   const durable = events.some(({ type }) => !TRANSIENT_TYPES.includes(type));

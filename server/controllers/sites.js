@@ -1,14 +1,13 @@
 import { conflict, found } from '../errors.js';
 import { audit } from '../models/audit.js';
-import { pageOfRefusedSales } from '../models/refusedSales.js';
 import { checkSite, scopeOf } from '../models/scope.js';
 import { insertSite, listAllSites, listSites, lockSite, updateSite } from '../models/sites.js';
 import { rebuildTotals, siteHasSales } from '../models/totals.js';
 import { currencies, timeZones } from '../rules/siteOptions.js';
 import { digestOf, newGatewayKey } from '../services/secrets.js';
 import { listView } from '../views/lists.js';
-import { refusedSaleView, siteView } from '../views/sites.js';
-import { changesTo, checkPosition, withSnapshot, withTransaction } from './helpers.js';
+import { siteView } from '../views/sites.js';
+import { changesTo, checkPosition, withTransaction } from './helpers.js';
 
 export async function list({ db, user, input, now }) {
   const scope = await scopeOf(db, user);
@@ -46,9 +45,4 @@ export const issueGatewayKey = withTransaction(async (call) => {
   const site = found(await updateSite(call.db, call.id, { gatewayKeyHash: digestOf(key) }), 'site');
   await audit(call, 'site_key', site.id, { name: site.name });
   return { key };
-});
-
-export const refusedSales = withSnapshot(async ({ db, user, id, input }) => {
-  await checkSite(db, user, id, { history: true });
-  return listView(await pageOfRefusedSales(db, id, input.page), refusedSaleView);
 });

@@ -18,10 +18,10 @@ export function openDatabase(location, logger) {
   return db;
 }
 
-export const migrate = (db) =>
+export const migrate = (db, { now = Date.now(), report = () => {} } = {}) =>
   inTransaction(db, async (trx) => {
     await holdLock(trx, 'migrations');
-    await trx.migrate.latest({ migrationSource, disableTransactions: true });
+    await trx.migrate.latest({ migrationSource: migrationSource({ now, report }), disableTransactions: true });
   });
 
 /** Where another thread can read this database. One in memory cannot be shared, so it is copied. */

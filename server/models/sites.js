@@ -36,7 +36,7 @@ export const lockSite = (trx, id) => selectForUpdate(trx, { id });
 export const noteGatewayCall = prepared((trx) =>
   trx('sites')
     .where({ id: param('id') })
-    .update({ lastGatewayAt: param('now') }),
+    .update({ lastGatewayAt: param('now'), backlogReachedAt: param('backlogReachedAt') }),
 );
 
 export async function insertSite(db, fields) {

@@ -1,4 +1,4 @@
-import * as sites from '../controllers/sites.js';
+import * as refusedSales from '../controllers/refusedSales.js';
 import * as transactions from '../controllers/transactions.js';
 import { admin, staff } from '../middleware/callers.js';
 import { pageQuery, siteQuery } from '../schemas/query.js';
@@ -6,7 +6,7 @@ import { transactionsQuery } from '../schemas/transactions.js';
 import { route } from './route.js';
 
 export default [
-  route('GET /sites/:id/refused-sales', admin, sites.refusedSales, pageQuery),
+  route('GET /sites/:id/refused-sales', admin, refusedSales.list, pageQuery),
   route('GET /transactions', staff, transactions.list, transactionsQuery),
   route('GET /transactions/:id', staff, transactions.show),
   route('GET /grades', staff, transactions.grades, siteQuery),

@@ -10,12 +10,6 @@ export const siteView = (site, now) => ({
   date: localClock(site.timeZone, now).date,
 });
 
-export const refusedSaleView = (refusal) => ({
-  ...pick(refusal, ['id', 'externalId', 'pump', 'reason']),
-  volume: fromThousandths(refusal.volume),
-  receivedAt: isoTime(refusal.receivedAt),
-});
-
 export const gatewaySiteView = (site, dispensers, nozzles) => ({
   ...pick(site, ['name', 'timeZone', 'currency']),
   pumps: dispensers.map(({ id, pumpNumber, lockedFlag }) => ({

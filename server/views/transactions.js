@@ -19,3 +19,9 @@ export const transactionView = (sale) => ({
   totalizerEnd: fromThousandths(sale.totalizerEnd),
   flags: flagsOf(sale),
 });
+
+export const refusedSaleView = (refusal) => ({
+  ...pick(refusal, ['id', 'externalId', 'pump', 'reason']),
+  volume: fromThousandths(refusal.volume),
+  receivedAt: isoTime(refusal.receivedAt),
+});

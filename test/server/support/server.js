@@ -15,6 +15,7 @@ export const NOZZLES = [
 export class TestServer {
   time = Date.parse(START);
   #users = 0;
+  #unnamedSites = 0;
 
   async start(settings) {
     this.settings = { now: () => this.time, admin: ADMIN, timedJobs: false, ...this.settings, ...settings };
@@ -54,8 +55,20 @@ export class TestServer {
     return this.signIn(user);
   }
 
-  async addSite({ pumps = [1], ...fields } = {}) {
-    const site = await this.admin.post('/sites', { name: 'Harbour Road', timeZone: 'UTC', currency: 'EUR', ...fields });
+  /** Archives every site, and frees its name for the next test. */
+  async retireSites() {
+    this.#unnamedSites = 0;
+    const retired = this.db.raw(`'Retired ' || id`);
+    await this.db('sites').update({ archived: true, name: retired, sortName: retired });
+  }
+
+  #nextSiteName() {
+    this.#unnamedSites += 1;
+    return this.#unnamedSites === 1 ? 'Harbour Road' : `Harbour Road ${this.#unnamedSites}`;
+  }
+
+  async addSite({ pumps = [1], name = this.#nextSiteName(), ...fields } = {}) {
+    const site = await this.admin.post('/sites', { name, timeZone: 'UTC', currency: 'EUR', ...fields });
     const siteId = site.id;
     const gateway = clientOf(this, (await this.admin.post(`/sites/${siteId}/gateway-key`)).key);
     const pumpIds = {};
@@ -110,7 +123,7 @@ export function testServer(settings) {
   });
   afterEach(async () => {
     server.time = Date.parse(START);
-    await server.db('sites').update({ archived: true });
+    await server.retireSites();
   });
   afterAll(async () => {
     await server.close();

@@ -1,0 +1,20 @@
+// The sale in progress at a pump, as its heartbeats and `sale-start` tell of it.
+import { scaled } from '../rules/decimals.js';
+import { hasLiveSale, NO_LIVE_SALE, startedSale } from '../rules/liveness.js';
+import { ACCEPTED } from './results.js';
+
+/** Applies a heartbeat's `sale`, which is null for no sale, and undefined if the heartbeat does not say. */
+export function followLiveSale({ now, change }, dispenser, sale) {
+  if (sale === null) change(dispenser, NO_LIVE_SALE);
+  if (!sale) return;
+  const { nozzle, volume, amount } = sale;
+  const continues = hasLiveSale(dispenser, now) && (nozzle ?? dispenser.saleNozzle) === dispenser.saleNozzle;
+  change(dispenser, continues ? { saleSeenAt: now } : startedSale(nozzle, now));
+  if (typeof volume === 'number') change(dispenser, { saleVolume: volume });
+  if (typeof amount === 'number') change(dispenser, { saleAmount: scaled(amount, 1, 10) });
+}
+
+export function startLiveSale({ now, change }, dispenser, { nozzle }) {
+  change(dispenser, startedSale(nozzle, now));
+  return ACCEPTED;
+}
