@@ -11,6 +11,7 @@ import { AuditLog } from '../screens/AuditLog';
 import { AllSites } from '../screens/Dashboard/AllSites';
 import { DispenserDetail } from '../screens/DispenserDetail';
 import { DispenserEditor } from '../screens/DispenserEditor';
+import { RefusedSales } from '../screens/RefusedSales';
 import { ReportDetail } from '../screens/Reports/ReportDetail';
 import { Settings } from '../screens/Settings';
 import { PasswordEditor } from '../screens/Settings/PasswordEditor';
@@ -18,7 +19,6 @@ import { SignIn } from '../screens/SignIn';
 import { EnterCode } from '../screens/SignIn/EnterCode';
 import { ForgotPassword } from '../screens/SignIn/ForgotPassword';
 import { SitesAdmin } from '../screens/SitesAdmin';
-import { RefusedSales } from '../screens/SitesAdmin/RefusedSales';
 import { SiteDetail } from '../screens/SitesAdmin/SiteDetail';
 import { SiteEditor } from '../screens/SitesAdmin/SiteEditor';
 import { TransactionDetail } from '../screens/TransactionDetail';
@@ -26,7 +26,17 @@ import { UsersAdmin } from '../screens/UsersAdmin';
 import { UserEditor } from '../screens/UsersAdmin/UserEditor';
 import { Tabs } from './Tabs';
 
-const operator = { Tabs, AllSites, DispenserDetail, TransactionDetail, Alerts, ReportDetail, Settings, PasswordEditor };
+const operator = {
+  Tabs,
+  AllSites,
+  DispenserDetail,
+  TransactionDetail,
+  RefusedSales,
+  Alerts,
+  ReportDetail,
+  Settings,
+  PasswordEditor,
+};
 const SCREENS_BY_ROLE = {
   nobody: { SignIn, ForgotPassword, EnterCode },
   operator,
@@ -35,7 +45,6 @@ const SCREENS_BY_ROLE = {
     SitesAdmin,
     SiteDetail,
     SiteEditor,
-    RefusedSales,
     DispenserEditor,
     UsersAdmin,
     UserEditor,

@@ -9,13 +9,14 @@ import { DetailScreen } from '../../components/screen/Screen';
 import { LiveList } from '../../components/screen/Scroller';
 import { useInfiniteList } from '../../hooks/useInfiniteList';
 import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { filtersFrom, paramsFrom } from '../../navigation/filterParams';
 import { endpoints } from '../../store/endpoints';
 
 const STATES = { '': { word: 'All' }, open: { word: 'Open' }, acknowledged: { word: 'Acknowledged' } };
 
 export function Alerts({ navigation: { setParams }, route }) {
   const navigateTo = useNavigateTo();
-  const { site, state = '', severity } = route.params;
+  const { site, state = '', severity } = filtersFrom(route.params);
   const live = useInfiniteList(endpoints.alerts, { siteId: site?.id, state: state || undefined, severity });
   const [acknowledging, setAcknowledging] = useState(null);
   const criticalOnly = severity === 'critical';
@@ -27,7 +28,7 @@ export function Alerts({ navigation: { setParams }, route }) {
         header={
           <Column>
             <Row wrap>
-              <SiteFilter value={site} onChange={(chosen) => setParams({ site: chosen })} />
+              <SiteFilter value={site} onChange={(chosen) => setParams(paramsFrom({ site: chosen }))} />
               <Pill
                 word="Critical only"
                 role="checkbox"

@@ -11,6 +11,7 @@ import { STATUSES } from '../../constants/labels';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useInfiniteList } from '../../hooks/useInfiniteList';
 import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { filtersFrom } from '../../navigation/filterParams';
 import { endpoints } from '../../store/endpoints';
 import { pluralize } from '../../utils/figures';
 
@@ -63,5 +64,5 @@ function FilteredDispensers({ initial }) {
 
 /** Each arrival from the Dashboard starts afresh with its filters, so that the list's total equals the tile. */
 export function Dispensers({ route: { params } }) {
-  return <FilteredDispensers key={params?.visit} initial={params} />;
+  return <FilteredDispensers key={params?.visit} initial={filtersFrom(params)} />;
 }
