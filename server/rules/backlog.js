@@ -13,3 +13,6 @@ export function backlogReachedBy(events, now) {
   const newest = Math.max(...ends);
   return ends.length > 0 && now - newest > FRESH_SALE_MS ? newest : null;
 }
+
+/** The time up to which a site's sales are known, or null if its gateway has never called. */
+export const heardUntil = (site) => site.backlogReachedAt ?? site.lastGatewayAt;
