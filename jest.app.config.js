@@ -1,8 +1,10 @@
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
-const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux';
+const UNTRANSPILED = [
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux',
+  'd3-geo|d3-array|internmap|supercluster|kdbush',
+].join('|');
 
 const project = ({ watchPlugins, passWithNoTests, ...preset }) => ({
   ...preset,
