@@ -1,8 +1,7 @@
 import { PAGE_SIZE } from '../../validation/paging.js';
 import { invalid } from '../errors.js';
-import { lastNumber } from '../models/counters.js';
 import { findDispenser } from '../models/dispensers.js';
-import { countSales, pageOfSales } from '../models/salePages.js';
+import { countSales, newestSaleNumber, pageOfSales } from '../models/salePages.js';
 import { findSale } from '../models/sales.js';
 import { checkRecord, scopeOf } from '../models/scope.js';
 import { gradesSold } from '../models/totals.js';
@@ -31,16 +30,15 @@ export const list = withSnapshot(async (call) => {
   if (differing) throw invalid(differing, 'This filter differs from the one that the cursor was made with');
   const query = { ...filters, scope: await scopeFor(call, filters) };
 
-  const watermark = cursor?.watermark ?? (await lastNumber(db, 'sales'));
+  const watermark = cursor?.watermark ?? (await newestSaleNumber(db));
   const total = cursor?.total ?? (await countSales(db, query, watermark));
   const here = cursor ?? { filters, watermark, total, passed: (page - 1) * PAGE_SIZE };
   const { passed, after } = here;
-  const size = Math.min(PAGE_SIZE, total - passed);
-  const sales = await pageOfSales(db, query, { watermark, after, skip: after ? 0 : passed, size });
+  const sales = await pageOfSales(db, query, { watermark, after, skip: after ? 0 : passed, size: PAGE_SIZE + 1 });
 
-  const last = passed + PAGE_SIZE < total && sales[PAGE_SIZE - 1];
+  const last = sales.length > PAGE_SIZE && sales[PAGE_SIZE - 1];
   return {
-    items: sales.map(transactionView),
+    items: sales.slice(0, PAGE_SIZE).map(transactionView),
     total,
     cursor: last ? cursorAt({ ...here, passed: passed + PAGE_SIZE, after: [last.endedAt, last.seq] }) : null,
     pageCursor: cursorAt(here),

@@ -53,6 +53,8 @@ function matching(db, filters, stretch, { watermark, after, depth }) {
     .orderByRaw('sales."endedAt" + 0 desc, sales.seq desc');
 }
 
+export const newestSaleNumber = async (db) => (await db('sales').max({ seq: 'seq' }).first()).seq ?? 0;
+
 /** How many sales match, voided ones too. Only one dispenser's are counted; the rest come from the totals. */
 export async function countSales(db, filters, watermark) {
   const { scope, dispenserId, grade, from, to } = filters;
