@@ -3,7 +3,7 @@ import { TYPE } from '../../constants/typography';
 import { usePalette } from '../../context/Appearance';
 import { Field } from './Field';
 
-export function DateField({ label, value, error, onChange }) {
+export function DateField({ label, value, max, error, onChange }) {
   const palette = usePalette();
   const box = {
     ...TYPE.body,
@@ -23,6 +23,7 @@ export function DateField({ label, value, error, onChange }) {
         type="date"
         aria-label={label}
         value={value ?? ''}
+        max={max}
         style={box}
         onChange={({ target }) => onChange(target.value || null)}
       />
