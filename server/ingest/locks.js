@@ -7,8 +7,13 @@ import { ACCEPTED, DUPLICATE, refused } from './results.js';
 const record = (batch, dispenser, action, detail) =>
   audit(batch, action, dispenser.id, { name: dispenser.name, siteName: batch.site.name, ...detail });
 
-const setLock = ({ change, now }, dispenser, type, lockChangedAtSite) =>
-  change(dispenser, { lockedFlag: type === 'lock', lockChangedAt: now, lockChangedAtSite });
+const setLock = ({ change, now }, dispenser, type, lockCommandId) =>
+  change(dispenser, {
+    lockedFlag: type === 'lock',
+    lockChangedAt: now,
+    lockChangedAtSite: !lockCommandId,
+    lockCommandId,
+  });
 
 export async function applyCommandResult(batch, { commandId, ok, message = null }) {
   const { db, site, now, dispensers } = batch;
@@ -23,7 +28,7 @@ export async function applyCommandResult(batch, { commandId, ok, message = null 
   await updateCommand(db, commandId, { ...outcome, obeyed: ok, message });
 
   const superseded = late && (await isSuperseded(db, command));
-  if (ok && !superseded) setLock(batch, dispenser, command.type, false);
+  if (ok && !superseded) setLock(batch, dispenser, command.type, command.id);
   if (!ok) await record(batch, dispenser, `${command.type}_failed`, { commandId, reason: message });
   else if (late) await record(batch, dispenser, `${command.type}_late`, { commandId, superseded });
   return ACCEPTED;
@@ -34,7 +39,7 @@ export async function applyReportedLock(batch, dispenser, locked) {
   const type = locked ? 'lock' : 'unlock';
   const command = await latestCommandOf(batch.db, dispenser.id);
   const commanded = explainsLockChange(command, dispenser, type, batch.now);
-  setLock(batch, dispenser, type, !commanded);
+  setLock(batch, dispenser, type, commanded ? command.id : null);
   if (!commanded) await record(batch, dispenser, `${type}_at_site`);
   else if (progressOf(command, batch.now).state === 'timed_out') {
     await record(batch, dispenser, `${type}_late`, { commandId: command.id, superseded: false });

@@ -7,8 +7,9 @@ import { within } from './scope.js';
 import { bySiteName } from './sites.js';
 import { statusSql } from './status.js';
 
-const LISTED = ['id', 'siteId', 'name', 'pumpNumber', 'lat', 'lng', 'firmware', 'lockedFlag', 'lastSeenAt'];
-const REPORTED = ['lastSeenAt', 'firmware', 'lockedFlag', 'lockChangedAt', 'lockChangedAtSite'];
+const LOCK = ['lockedFlag', 'lockChangedAt', 'lockChangedAtSite'];
+const LISTED = ['id', 'siteId', 'name', 'pumpNumber', 'lat', 'lng', 'firmware', 'lastSeenAt', ...LOCK];
+const REPORTED = ['lastSeenAt', 'furthestSeenAt', 'firmware', 'lockCommandId', 'lockReports', ...LOCK];
 
 const rowOf = (fields) => (fields.name ? { ...fields, searchName: searchKey(fields.name) } : fields);
 
@@ -16,7 +17,12 @@ const withSites = (db) => db('dispensers').join('sites', 'sites.id', 'dispensers
 
 const statusAt = (db, now) => statusSql(db, liveCutoffs(now));
 
-const withStatus = (db, now) => withSites(db).select({ siteName: 'sites.name', status: statusAt(db, now) });
+const withStatus = (db, now) =>
+  withSites(db)
+    .leftJoin('commands', 'commands.id', 'dispensers.lockCommandId')
+    .leftJoin('users', 'users.id', 'commands.issuedBy')
+    .select({ siteName: 'sites.name', status: statusAt(db, now) })
+    .select({ lockReason: 'commands.reason', lockedByEmail: 'users.email' });
 
 export const findDispenser = (db, id, now) =>
   withStatus(db, now).where('dispensers.id', id).first('dispensers.*', 'sites.currency');

@@ -5,6 +5,14 @@ import { alertView } from './alerts.js';
 import { commandView } from './commands.js';
 import { transactionView } from './transactions.js';
 
+/** Who locked a pump, when and why. A lock made at the site has no user and no reason. */
+const lockView = ({ lockChangedAt, lockChangedAtSite, lockedByEmail, lockReason }) => ({
+  at: isoTime(lockChangedAt),
+  atSite: Boolean(lockChangedAtSite),
+  byEmail: lockedByEmail,
+  reason: lockReason,
+});
+
 export function dispenserView(dispenser, now) {
   const { id, siteId, siteName, name, pumpNumber, lat, lng, firmware, status } = dispenser;
   const selling = hasLiveSale(dispenser, now);
@@ -19,6 +27,7 @@ export function dispenserView(dispenser, now) {
     firmware,
     status,
     lockedFlag: Boolean(dispenser.lockedFlag),
+    lock: dispenser.lockedFlag ? lockView(dispenser) : null,
     lastSeenAt: isoTime(dispenser.lastSeenAt),
     currentVolume: selling ? fromThousandths(dispenser.saleVolume) : null,
     currentAmount: selling ? fromHundredths(dispenser.saleAmount) : null,

@@ -33,6 +33,7 @@ test("an operator's lock is audited, handed to the gateway, and takes hold once 
   expect(await site.send(resultOf(command), resultOf(command, { ok: false }))).toEqual(['accepted', 'duplicate']);
   expect(await site.pump()).toMatchObject({
     status: 'locked',
+    lock: { at: secondsIn(2), atSite: false, byEmail: operator.email, reason: 'Spill' },
     command: { state: 'acknowledged', doneAt: secondsIn(2) },
   });
   expect(await handedOut()).toEqual([]);
