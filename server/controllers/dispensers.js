@@ -1,7 +1,7 @@
 import { readDispenserDetail } from '../models/dispenserDetail.js';
-import { findDispenser, listClusters, listDispensers } from '../models/dispensers.js';
+import { findDispenser, listDispensers } from '../models/dispensers.js';
 import { checkRecord, scopeOf } from '../models/scope.js';
-import { clusterView, dispenserDetailView, dispenserView } from '../views/dispensers.js';
+import { dispenserDetailView, dispenserView } from '../views/dispensers.js';
 import { listView } from '../views/lists.js';
 import { withSnapshot } from './helpers.js';
 
@@ -17,6 +17,3 @@ export const show = withSnapshot(async ({ db, user, id, now }) => {
   });
   return dispenserDetailView(await readDispenserDetail(db, dispenser), now);
 });
-
-export const map = async ({ db, user, now }) =>
-  listView(await listClusters(db, await scopeOf(db, user), now), clusterView);

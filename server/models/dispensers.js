@@ -2,7 +2,7 @@ import { v7 as uuid } from 'uuid';
 import { searchKey } from '../../validation/searchKey.js';
 import { param, prepared } from '../database/prepared.js';
 import { countOf, saveRows } from '../database/sql.js';
-import { liveCutoffs, NO_LIVE_SALE, STATUSES } from '../rules/liveness.js';
+import { liveCutoffs, NO_LIVE_SALE } from '../rules/liveness.js';
 import { within } from './scope.js';
 import { bySiteName } from './sites.js';
 import { statusSql } from './status.js';
@@ -56,21 +56,6 @@ export async function listDispensers(db, scope, { search, limit, ...others }, no
   const query = () => matching(db, scope, filters, now);
   const items = await (limit ? query().limit(limit) : query());
   return { items, total: items.length === limit ? await countOf(query()) : items.length };
-}
-
-/** Each site's located dispensers as one point, with their counts by status. */
-export async function listClusters(db, scope, now) {
-  // Averaging directions keeps a site that straddles the 180th meridian in its place.
-  const meanDirection = 'degrees(atan2(avg(sin(radians(dispensers.lng))), avg(cos(radians(dispensers.lng)))))';
-  const countOfStatus = (status) => db.raw('count(*) filter (where ? = ?) as ??', [statusAt(db, now), status, status]);
-  const rows = await withSites(db)
-    .select('sites.id', 'sites.name', { lng: db.raw(meanDirection) }, ...STATUSES.map(countOfStatus))
-    .avg({ lat: 'dispensers.lat' })
-    .whereNotNull('dispensers.lat')
-    .modify(within, scope)
-    .groupBy('sites.sortName', 'sites.id')
-    .modify(bySiteName);
-  return rows.map(({ id, name, lat, lng, ...counts }) => ({ id, name, lat, lng, counts }));
 }
 
 export async function insertDispenser(db, fields, now) {

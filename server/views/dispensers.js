@@ -63,11 +63,3 @@ export function dispenserDetailView({ dispenser, nozzles, command, alerts, sales
     transactions: sales.map(transactionView),
   };
 }
-
-const toCentimetre = (degrees) => Number(degrees.toFixed(7));
-
-export const clusterView = (cluster) => ({
-  ...cluster,
-  lat: toCentimetre(cluster.lat),
-  lng: toCentimetre(cluster.lng),
-});
