@@ -78,6 +78,17 @@ export const price = typedNumber('Enter a price such as 1.85').pipe(
 
 export const date = z.string('Choose a date').trim().pipe(z.iso.date('Use a date such as 2026-06-10'));
 
+const TIME_OF_DAY = /^(\d{1,2})(?:[:.,h ]?([0-5]\d))? ?(?:([ap])\.?m\.?)?$/i;
+const NOT_A_TIME = 'Use a time such as 14:20';
+
+/** `HH:MM`, also from `1420`, `14.20` or `2:20 pm`. */
+export const timeOfDay = z.string(NOT_A_TIME).transform((typed, context) => {
+  const [, hours, minutes, half] = typed.normalize('NFKC').trim().match(TIME_OF_DAY) ?? [];
+  if (!(half ? hours >= 1 && hours <= 12 : minutes && hours <= 23)) return context.addIssue(NOT_A_TIME);
+  const hour = half ? (hours % 12) + (half.toLowerCase() === 'p' ? 12 : 0) : hours;
+  return `${String(hour).padStart(2, '0')}:${minutes ?? '00'}`;
+});
+
 /** A check for an object with `from` and `to` dates, both ends included. */
 export const spanOfAtMost =
   (maxDays) =>

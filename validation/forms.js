@@ -72,9 +72,20 @@ export const userChanges = userForm.partial();
 export const commandForm = z.object({ type: field.oneOf(['lock', 'unlock']), reason: field.optional(field.text(200)) });
 export const acknowledgeForm = z.object({ note: field.optional(field.text(500)) });
 
+function timesInOrder({ from, to, fromTime, toTime }, context) {
+  if (from !== to || !fromTime || !toTime || fromTime <= toTime) return;
+  context.addIssue({ code: 'custom', path: ['toTime'], message: 'The end time is before the start time' });
+}
+
 export const transactionDays = z
-  .object({ from: field.optional(field.date), to: field.optional(field.date) })
-  .superRefine(field.spanOfAtMost(MAX_TRANSACTION_DAYS));
+  .object({
+    from: field.optional(field.date),
+    to: field.optional(field.date),
+    fromTime: field.optional(field.timeOfDay),
+    toTime: field.optional(field.timeOfDay),
+  })
+  .superRefine(field.spanOfAtMost(MAX_TRANSACTION_DAYS))
+  .superRefine(timesInOrder);
 
 export const reportForm = z
   .object({
