@@ -63,7 +63,7 @@ jest.mock('expo-file-system', () => {
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 jest.mock('react-native-maps', () => {
