@@ -1,4 +1,4 @@
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet } from 'react-native';
 import { TYPE } from '../../constants/typography';
 import { useTextColour } from '../../context/Appearance';
 
@@ -16,4 +16,11 @@ export function Text({ type = 'body', tone = 'ink', align, style, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1, includeFontPadding: false } });
+const styles = StyleSheet.create({
+  text: {
+    flexShrink: 1,
+    includeFontPadding: false,
+    // A phone breaks a word that is wider than its room. A browser would widen the room instead.
+    ...Platform.select({ web: { wordWrap: 'anywhere' } }),
+  },
+});
