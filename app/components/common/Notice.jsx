@@ -3,8 +3,8 @@ import { CORNER, GAP, TOUCH_SIZE } from '../../constants/layout';
 import { usePalette } from '../../context/Appearance';
 import { Icon } from './Icon';
 import { Row, Column } from './Layout';
+import { SpokenText } from './SpokenText';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 /** A pale panel with an icon and a message, red unless told otherwise. */
 export function Notice({ message, icon = 'alert-circle', tone = 'red', onRetry }) {
@@ -13,9 +13,9 @@ export function Notice({ message, icon = 'alert-circle', tone = 'red', onRetry }
     <Row gap="medium" style={[styles.panel, { backgroundColor: palette[tone].tint }]}>
       <Icon name={icon} tone={tone} />
       <Column fill>
-        <Text type="medium" tone={tone} role="alert" aria-live="polite">
+        <SpokenText type="medium" tone={tone}>
           {message}
-        </Text>
+        </SpokenText>
       </Column>
       {onRetry && (
         <Tappable label="Retry" onPress={onRetry} style={[styles.retry, { backgroundColor: palette[tone].text }]}>

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { Column } from '../common/Layout';
 import { Pills } from '../common/Pills';
+import { SpokenText } from '../common/SpokenText';
 import { Text } from '../common/Text';
 import { InputBox } from './InputBox';
 
@@ -13,9 +14,9 @@ export function Field({ label, hint, error, children }) {
       </Text>
       {children}
       {error ? (
-        <Text type="label" tone="red" role="alert" aria-live="polite">
+        <SpokenText type="label" tone="red" about={label}>
           {error}
-        </Text>
+        </SpokenText>
       ) : (
         hint && (
           <Text type="caption" tone="muted">

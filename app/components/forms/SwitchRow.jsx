@@ -24,8 +24,9 @@ export function SwitchRow({ icon, tone, label, hint, ...props }) {
           </Text>
         )}
       </Tappable>
+      {/* On phones, Switch drops `aria-label`. */}
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         trackColor={{ false: palette.grey.mark, true: palette.green.mark }}
         thumbColor={palette.thumb}
         activeThumbColor={palette.thumb}
