@@ -16,6 +16,9 @@ export const conflict = (code, message, field) => new Refusal(409, code, message
 export const tooMany = (message, retryAfterSeconds = 5) =>
   Object.assign(new Refusal(429, 'too_many_requests', message), { retryAfterSeconds });
 
+export const unavailable = (message) =>
+  Object.assign(new Refusal(503, 'unavailable', message), { retryAfterSeconds: 5 });
+
 export function found(record, thing) {
   if (!record) throw notFound(thing);
   return record;

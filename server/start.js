@@ -1,41 +1,57 @@
 import { pino } from 'pino';
 import { createApp } from './app.js';
 import { migrate, openDatabase } from './database/index.js';
+import { finishRecounts } from './jobs/recount.js';
 import { startReportRunner } from './jobs/reportRunner.js';
 import { startScheduler } from './jobs/scheduler.js';
 import { listen } from './listen.js';
 import { readSigningSecret } from './models/sessions.js';
 import { createFirstAdmin } from './services/administrators.js';
 import { createPasswords } from './services/passwords.js';
+import { startServerRun } from './services/serverRun.js';
 import { createThrottle } from './services/throttle.js';
 import { createTokens } from './services/tokens.js';
 import { createWakeups } from './services/wakeups.js';
+import { createWriteHealth } from './services/writeHealth.js';
 
 /**
  * Migrates the database and serves the API, and the browser build in `webDir` if given. With neither `databaseUrl`
  * nor `dataDir` the database is in memory. `now` is the server's only clock. `createdAdmin` is set when this start
  * made the first administrator. With `timedJobs: false` the periodic jobs run only on `runJobs()`.
+ * `onUpgrade(text)` hears the progress of an upgrade.
  */
 export async function startServer(settings = {}) {
-  const { host = '127.0.0.1', port = 0, databaseUrl, dataDir, now = Date.now } = settings;
+  const { host = '127.0.0.1', port = 0, databaseUrl, dataDir, now = Date.now, onUpgrade = () => {} } = settings;
   const logger = settings.logger ?? pino({ enabled: false });
   const clock = () => Math.floor(now());
   const location = { databaseUrl, dataDir };
   const db = openDatabase(location, logger);
   const throttles = { passwords: createThrottle(clock), codes: createThrottle(clock) };
-  const services = { db, clock, logger, throttles, passwords: createPasswords() };
+  const stopper = new AbortController();
+  const services = {
+    db,
+    clock,
+    logger,
+    throttles,
+    passwords: createPasswords(),
+    writeHealth: createWriteHealth(),
+    stopping: stopper.signal,
+  };
   let http;
   let scheduler;
   let stopping;
 
   async function stop() {
+    stopper.abort();
     await Promise.all([http?.close(), services.wakeups?.close(), services.reportRunner?.close(), scheduler?.close()]);
-    await services.passwords.close();
+    await Promise.all([services.passwords.close(), services.serverRun?.close()]);
     await db.destroy();
   }
 
   try {
-    await migrate(db, { now: clock(), report: (text) => logger.info(text) });
+    await migrate(db, { now: clock(), report: onUpgrade });
+    await finishRecounts(services, (done, all) => onUpgrade(`counted the days of ${done} of ${all} sites`));
+    services.serverRun = await startServerRun(services);
     services.tokens = createTokens(await readSigningSecret(db));
     services.wakeups = await createWakeups({ db, databaseUrl, logger });
     services.reportRunner = startReportRunner({ db, location, clock, logger });

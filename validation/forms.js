@@ -73,8 +73,10 @@ export const commandForm = z.object({ type: field.oneOf(['lock', 'unlock']), rea
 export const acknowledgeForm = z.object({ note: field.optional(field.text(500)) });
 
 function timesInOrder({ from, to, fromTime, toTime }, context) {
-  if (from !== to || !fromTime || !toTime || fromTime <= toTime) return;
-  context.addIssue({ code: 'custom', path: ['toTime'], message: 'The end time is before the start time' });
+  const refuse = (name, message) => context.addIssue({ code: 'custom', path: [name], message });
+  if (fromTime && !from) refuse('fromTime', 'Choose the day that this time is on');
+  if (toTime && !to) refuse('toTime', 'Choose the day that this time is on');
+  if (from === to && fromTime && toTime && fromTime > toTime) refuse('toTime', 'The end time is before the start time');
 }
 
 export const transactionDays = z

@@ -1,8 +1,10 @@
-import { conflict, invalid } from '../errors.js';
-import { applyAwaitingSales } from '../ingest/index.js';
+import { conflict, found, invalid } from '../errors.js';
+import { applyAwaitingSales } from '../jobs/awaitingSales.js';
+import { attachAlerts, detachAlerts } from '../models/alerts.js';
 import { audit } from '../models/audit.js';
 import { readDispenserDetail } from '../models/dispenserDetail.js';
 import { deleteDispenser, findDispenser, findPump, insertDispenser, updateDispenser } from '../models/dispensers.js';
+import { nameGrades } from '../models/grades.js';
 import { nozzlesOf, replaceNozzles } from '../models/nozzles.js';
 import { latestSalesOf } from '../models/sales.js';
 import { lockSite } from '../models/sites.js';
@@ -20,8 +22,14 @@ const nozzleRows = (nozzles) =>
 
 const nozzleValues = (nozzles) => nozzles.map(({ number, grade, unitPrice }) => ({ number, grade, unitPrice }));
 
-const detailOf = async (db, id, now) =>
-  dispenserDetailView(await readDispenserDetail(db, await findDispenser(db, id, now)), now);
+/** Runs `save`, which gives the dispenser's id, and then applies the sales that were waiting for its pump number. */
+const withAwaitingSales = (save) => async (call) => {
+  const { db, now } = call;
+  const id = await withTransaction(save)(call);
+  const find = async () => found(await findDispenser(db, id, now), 'dispenser');
+  if (call.input.pumpNumber) await applyAwaitingSales(call, await find());
+  return dispenserDetailView(await readDispenserDetail(db, await find()), now);
+};
 
 const inWords = (nozzles) =>
   nozzles.map(({ number, grade, unitPrice }) => `${number} ${grade} at ${fromThousandths(unitPrice)}`);
@@ -31,7 +39,7 @@ async function checkPumpIsFree(db, siteId, pumpNumber) {
   if (holder) throw conflict('pump_taken', `${holder.name} already has pump number ${pumpNumber}`, 'pumpNumber');
 }
 
-export const create = withTransaction(async (call) => {
+export const create = withAwaitingSales(async (call) => {
   const { db, now } = call;
   const { nozzles = [], ...fields } = call.input;
   const site = await lockSite(db, fields.siteId);
@@ -40,19 +48,20 @@ export const create = withTransaction(async (call) => {
 
   const id = await insertDispenser(db, fields, now);
   await replaceNozzles(db, id, nozzleRows(nozzles));
+  await nameGrades(db, site.id);
+  await attachAlerts(db, { id, ...fields }, now);
   await audit(call, 'dispenser_create', id, { ...call.input, siteName: site.name });
-  await applyAwaitingSales({ db, site, now }, fields.pumpNumber);
-  return detailOf(db, id, now);
+  return id;
 });
 
-export const update = withTransaction(async (call) => {
+export const update = withAwaitingSales(async (call) => {
   const { db, id, now } = call;
   const { nozzles, ...fields } = call.input;
   const { record: current, site } = await lockDispenser(call);
   const before = await nozzlesOf(db, [id]);
   const after = nozzles ? nozzleRows(nozzles) : before;
   const changes = changesTo({ ...current, nozzles: nozzleValues(before) }, { ...fields, nozzles: nozzleValues(after) });
-  if (!changes) return detailOf(db, id, now);
+  if (!changes) return id;
 
   if (changes.siteId) throw invalid('siteId', "A dispenser can't move to another site");
   if (changes.pumpNumber) await checkPumpIsFree(db, site.id, fields.pumpNumber);
@@ -61,11 +70,12 @@ export const update = withTransaction(async (call) => {
   await updateDispenser(db, id, { name: current.name, ...fields });
   if (changes.nozzles) {
     await replaceNozzles(db, id, after);
+    await nameGrades(db, site.id);
     changes.nozzles = { from: inWords(before), to: inWords(after) };
   }
   await audit(call, 'dispenser_edit', id, { name: current.name, siteName: site.name, changes });
-  if (changes.pumpNumber) await applyAwaitingSales({ db, site, now }, fields.pumpNumber);
-  return detailOf(db, id, now);
+  if (changes.pumpNumber) await attachAlerts(db, { ...current, ...fields }, now);
+  return id;
 });
 
 export const remove = withTransaction(async (call) => {
@@ -74,6 +84,7 @@ export const remove = withTransaction(async (call) => {
   const [sale] = await latestSalesOf(db, id, 1);
   if (sale)
     throw conflict('has_sales', "This dispenser has transactions and can't be deleted. Archive the site instead.");
+  await detachAlerts(db, record, call.now);
   await deleteDispenser(db, id);
   await audit(call, 'dispenser_delete', id, { name: record.name, siteName: site.name });
 });

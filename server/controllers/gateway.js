@@ -6,7 +6,8 @@ import { nozzlesOf } from '../models/nozzles.js';
 import { findSite, lockSite, noteGatewayCall } from '../models/sites.js';
 import { backlogReachedBy } from '../rules/backlog.js';
 import { readEvent } from '../schemas/events.js';
-import { ALERTS, commandsAt } from '../services/wakeups.js';
+import { publishAlerts } from '../services/alertFeed.js';
+import { commandsAt } from '../services/wakeups.js';
 import { gatewayCommandView } from '../views/commands.js';
 import { gatewaySiteView } from '../views/sites.js';
 import { withSnapshot } from './helpers.js';
@@ -14,16 +15,18 @@ import { withSnapshot } from './helpers.js';
 // These describe only the present, and the next heartbeat says it again, so they need not wait for the disk.
 const TRANSIENT_TYPES = ['heartbeat', 'sale-start'];
 
-export async function postEvents({ db, siteId, input, now, wakeups }) {
-  const events = input.events.map(readEvent);
+export async function postEvents(call) {
+  const { db, siteId, timeZone, input, now } = call;
+  const events = input.events.map((raw) => readEvent(raw, { timeZone, now }));
   async function store(trx) {
     const outcome = await applyEvents({ db: trx, site: await lockSite(trx, siteId), now }, events);
     await noteGatewayCall(trx, { id: siteId, now, backlogReachedAt: backlogReachedBy(events, now) });
     return outcome;
   }
   const durable = events.some(({ type }) => !TRANSIENT_TYPES.includes(type));
-  const { results, raisedAlert } = await inTransaction(db, store, { durable });
-  if (raisedAlert) wakeups.announce(ALERTS);
+  const storing = inTransaction(db, store, { durable });
+  const { results, raisedAlert } = await (durable ? call.writeHealth.track(storing) : storing);
+  if (raisedAlert) await publishAlerts(call);
   return { results };
 }
 

@@ -1,6 +1,8 @@
-import { lastNumber } from '../models/counters.js';
+import { unavailable } from '../errors.js';
 
-export async function show({ db }) {
-  await lastNumber(db, 'sales');
+/** Healthy means that the database takes writes, so this makes one. */
+export async function show({ serverRun, writeHealth }) {
+  await serverRun.mark();
+  if (writeHealth.isFailing()) throw unavailable('Sales could not be stored a moment ago. The disk may be full.');
   return { status: 'ok' };
 }

@@ -1,8 +1,9 @@
 import { conflict, found } from '../errors.js';
+import { RECOUNT_ALL, recountSite } from '../jobs/recount.js';
 import { audit } from '../models/audit.js';
 import { checkSite, scopeOf } from '../models/scope.js';
 import { insertSite, listAllSites, listSites, lockSite, updateSite } from '../models/sites.js';
-import { rebuildTotals, siteHasSales } from '../models/totals.js';
+import { siteHasSales } from '../models/totals.js';
 import { currencies, timeZones } from '../rules/siteOptions.js';
 import { digestOf, newGatewayKey } from '../services/secrets.js';
 import { listView } from '../views/lists.js';
@@ -25,7 +26,7 @@ export const create = withTransaction(async (call) => {
   return siteView(site, call.now);
 });
 
-export const update = withTransaction(async (call) => {
+const saveChanges = withTransaction(async (call) => {
   const { db, id, input, now } = call;
   const current = siteView(found(await lockSite(db, id), 'site'), now);
   const changes = changesTo(current, input);
@@ -33,16 +34,22 @@ export const update = withTransaction(async (call) => {
   if (changes.currency && (await siteHasSales(db, id))) {
     throw conflict('has_sales', "A site's currency can't change once it has sales", 'currency');
   }
-  const site = await updateSite(db, id, input);
+  const site = await updateSite(db, id, { ...input, ...(changes.timeZone && RECOUNT_ALL) });
   checkPosition(site);
-  if (changes.timeZone) await rebuildTotals(db, id);
   await audit(call, 'site_edit', id, { name: current.name, changes });
   return siteView(site, now);
 });
 
+export async function update(call) {
+  const site = await saveChanges(call);
+  if (call.input.timeZone) await recountSite(call, site.id);
+  return site;
+}
+
 export const issueGatewayKey = withTransaction(async (call) => {
   const key = newGatewayKey();
-  const site = found(await updateSite(call.db, call.id, { gatewayKeyHash: digestOf(key) }), 'site');
+  const site = found(await lockSite(call.db, call.id), 'site');
+  await updateSite(call.db, site.id, { gatewayKeyHash: digestOf(key) });
   await audit(call, 'site_key', site.id, { name: site.name });
   return { key };
 });

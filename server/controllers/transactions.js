@@ -1,11 +1,13 @@
 import { PAGE_SIZE } from '../../validation/paging.js';
 import { invalid } from '../errors.js';
 import { findDispenser } from '../models/dispensers.js';
-import { countSales, newestSaleNumber, pageOfSales } from '../models/salePages.js';
+import { gradesSold } from '../models/grades.js';
+import { countSales } from '../models/saleCounts.js';
+import { pageOfSales } from '../models/salePages.js';
+import { newestSaleNumber } from '../models/saleScans.js';
 import { findSale } from '../models/sales.js';
 import { checkRecord, scopeOf } from '../models/scope.js';
-import { gradesSold } from '../models/totals.js';
-import { compareNames } from '../rules/names.js';
+
 import { cursorAt } from '../schemas/transactions.js';
 import { listView } from '../views/lists.js';
 import { transactionView } from '../views/transactions.js';
@@ -31,8 +33,8 @@ export const list = withSnapshot(async (call) => {
   const query = { ...filters, scope: await scopeFor(call, filters) };
 
   const watermark = cursor?.watermark ?? (await newestSaleNumber(db));
-  const total = cursor?.total ?? (await countSales(db, query, watermark));
-  const here = cursor ?? { filters, watermark, total, passed: (page - 1) * PAGE_SIZE };
+  const { total, voided } = cursor ?? (await countSales(db, query));
+  const here = cursor ?? { filters, watermark, total, voided, passed: (page - 1) * PAGE_SIZE };
   const { passed, after } = here;
   const sales = await pageOfSales(db, query, { watermark, after, skip: after ? 0 : passed, size: PAGE_SIZE + 1 });
 
@@ -40,6 +42,7 @@ export const list = withSnapshot(async (call) => {
   return {
     items: sales.slice(0, PAGE_SIZE).map(transactionView),
     total,
+    voided,
     cursor: last ? cursorAt({ ...here, passed: passed + PAGE_SIZE, after: [last.endedAt, last.seq] }) : null,
     pageCursor: cursorAt(here),
   };
@@ -49,6 +52,5 @@ export const show = async ({ db, user, id }) =>
   transactionView(await checkRecord(db, user, await findSale(db, id), { thing: 'transaction', history }));
 
 export async function grades({ db, user, input }) {
-  const names = await gradesSold(db, await scopeOf(db, user, input.siteId, { history }));
-  return listView(names.sort(compareNames));
+  return listView(await gradesSold(db, await scopeOf(db, user, input.siteId, { history })));
 }

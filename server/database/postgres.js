@@ -33,7 +33,12 @@ export function knexSettings({ databaseUrl }) {
   const getTypeParser = (type) => (WHOLE_NUMBERS.includes(type) ? Number : pg.types.getTypeParser(type));
   return {
     client: 'pg',
-    connection: { ...connectionTo(databaseUrl), stream: socketThatEndsOnSilence, types: { getTypeParser } },
+    connection: {
+      ...connectionTo(databaseUrl),
+      stream: socketThatEndsOnSilence,
+      types: { getTypeParser },
+      pipeline: true,
+    },
     // An unused connection is closed before it would count as silent.
     pool: { min: 0, idleTimeoutMillis: SILENCE_LIMIT_MS - 5000, afterCreate: setUp },
   };
@@ -46,6 +51,12 @@ export const SNAPSHOT = { isolationLevel: 'repeatable read', readOnly: true };
 
 // Every commit is synced. PostgreSQL does that in its own process, so waiving it would cost this one more than it saves.
 export const write = (db, connection, work) => db.transaction(work, { connection });
+
+// Every step is waited for, so that none still uses the connection when a failure ends the transaction.
+export async function together(steps) {
+  const running = steps.map(async (step) => step());
+  return Promise.all(running).finally(() => Promise.allSettled(running));
+}
 
 export async function runPrepared(connection, text, values) {
   // PostgreSQL keeps a named statement's plan. The right plan for a list depends on its length, so that is not kept.

@@ -68,6 +68,13 @@ export async function write(db, connection, work, { durable }) {
   }
 }
 
+// One at a time: after a full disk has ended the transaction, the next statement would be committed by itself.
+export async function together(steps) {
+  const results = [];
+  for (const step of steps) results.push(await step());
+  return results;
+}
+
 function bindable(value) {
   if (typeof value === 'boolean') return Number(value);
   return Array.isArray(value) ? JSON.stringify(value) : value;

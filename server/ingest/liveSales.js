@@ -7,11 +7,11 @@ import { ACCEPTED } from './results.js';
 export function followLiveSale({ now, change }, dispenser, sale) {
   if (sale === null) change(dispenser, NO_LIVE_SALE);
   if (!sale) return;
-  const { nozzle, volume, amount } = sale;
+  const { nozzle, volumeMl, amountThousandths } = sale;
   const continues = hasLiveSale(dispenser, now) && (nozzle ?? dispenser.saleNozzle) === dispenser.saleNozzle;
   change(dispenser, continues ? { saleSeenAt: now } : startedSale(nozzle, now));
-  if (typeof volume === 'number') change(dispenser, { saleVolume: volume });
-  if (typeof amount === 'number') change(dispenser, { saleAmount: scaled(amount, 1, 10) });
+  if (volumeMl !== null) change(dispenser, { saleVolume: volumeMl });
+  change(dispenser, { saleAmount: amountThousandths === null ? null : scaled(amountThousandths, 1, 10) });
 }
 
 export function startLiveSale({ now, change }, dispenser, { nozzle }) {

@@ -1,86 +1,93 @@
-import { nozzlesOf, saveTotalizers } from '../models/nozzles.js';
-import { keepRefusals } from '../models/refusedSales.js';
+import { isDeepStrictEqual } from 'node:util';
+import { together } from '../database/sql.js';
+import { findEarlyVoids, insertEarlyVoids } from '../models/earlyVoids.js';
+import { nozzlesOf, saveLatestSales } from '../models/nozzles.js';
 import { findSalesByExternalId, insertSales, markVoided } from '../models/sales.js';
-import { loadEarlyVoids } from '../models/seenIds.js';
-import { applyTally } from '../models/totals.js';
 import { endsLiveSale, NO_LIVE_SALE } from '../rules/liveness.js';
-import { isSameSale, saleFrom } from '../rules/sales.js';
-import { Tally } from '../rules/tally.js';
-import { digestOf } from '../services/secrets.js';
+import { REUSED_ID, VOID_OF_ANOTHER } from '../rules/refusals.js';
+import { agreesWith, saleFrom } from '../rules/sales.js';
+import { entryOf } from '../rules/tally.js';
 import { ACCEPTED, DUPLICATE, refused, unknownPump } from './results.js';
 
-const REUSED_ID = 'externalId was already used for a sale with another pump, volume or end time';
+export async function createSaleHandlers({ db, site, now, pumps, change, tally, addedSales, voidedSales }, events) {
+  const externalIds = events.map(({ externalId }) => externalId);
+  const dispenserIds = [...new Set(events.flatMap(({ pump }) => pumps.get(pump)?.id ?? []))];
+  const [storedSales, storedVoids, storedNozzles] = await together(db, [
+    () => findSalesByExternalId(db, { siteId: site.id, externalIds }),
+    () => findEarlyVoids(db, site.id, externalIds),
+    () => nozzlesOf(db, dispenserIds),
+  ]);
 
-export async function createSaleHandlers({ db, site, now, pumps, change }, events) {
-  const externalIds = events.map(({ externalId }) => externalId).filter(Boolean);
-  const known = new Map(
-    (await findSalesByExternalId(db, { siteId: site.id, externalIds })).map((sale) => [sale.externalId, sale]),
-  );
-  const earlyVoids = await loadEarlyVoids(db, site.id, externalIds);
+  const sales = new Map(storedSales.map((sale) => [sale.externalId, sale]));
+  const nozzles = new Map(storedNozzles.map((nozzle) => [nozzle.dispenserId + nozzle.number, nozzle]));
+  const earlyVoids = new Map();
+  for (const early of storedVoids) entryOf(earlyVoids, early.externalId, Array).push(early);
+  const newEarlyVoids = [];
+  const soldNozzles = new Set();
 
-  const nozzles = new Map(); // by dispenser, then by number
-  for (const { pump } of events) if (pumps.has(pump)) nozzles.set(pumps.get(pump).id, []);
-  for (const nozzle of await nozzlesOf(db, [...nozzles.keys()]))
-    nozzles.get(nozzle.dispenserId)[nozzle.number] = nozzle;
-
-  const tally = new Tally(site);
-  const added = [];
-  const voidedNumbers = [];
-  const metered = new Set();
-  const refusals = new Map();
-
-  function refuse(event, reason, awaitsPump = false) {
-    const { externalId, pump, volume, endedAt, sent } = event;
-    const fingerprint = digestOf(JSON.stringify(sent ?? [externalId, pump, volume, endedAt]));
-    refusals.set(fingerprint, { externalId, pump, volume, reason, awaitsPump, event: JSON.stringify(sent ?? event) });
-    return refused(reason);
-  }
-
-  function voidSale({ externalId }) {
-    const sale = known.get(externalId);
-    if (!sale) return earlyVoids.add(externalId) ? ACCEPTED : DUPLICATE;
-    if (sale.status === 'voided') return DUPLICATE;
-    sale.status = 'voided';
-    tally.voidSale(sale);
-    if (sale.seq !== null) voidedNumbers.push(sale.seq);
+  function keepEarlyVoid({ externalId, pump, endReadings }) {
+    const early = { externalId, pump, endReadings };
+    const others = entryOf(earlyVoids, externalId, Array);
+    if (others.some((other) => isDeepStrictEqual(other, early))) return DUPLICATE;
+    others.push(early);
+    newEarlyVoids.push(early);
     return ACCEPTED;
   }
 
+  function voidSale(event) {
+    const sale = sales.get(event.externalId);
+    if (!sale) return keepEarlyVoid(event);
+    if (!agreesWith(sale, event)) return refused(VOID_OF_ANOTHER);
+    if (sale.status === 'voided') return DUPLICATE;
+    sale.status = 'voided';
+    tally.voidSale(sale);
+    voidedSales.push(sale);
+    return ACCEPTED;
+  }
+
+  function noteOnNozzle(nozzle, { endedAt, unitPrice, totalizerEnd }) {
+    if (endedAt >= (nozzle.lastSoldAt ?? 0)) {
+      soldNozzles.add(Object.assign(nozzle, { lastSoldAt: endedAt, lastSoldPrice: unitPrice }));
+    }
+    if (totalizerEnd !== null && endedAt >= (nozzle.totalizerAt ?? 0)) {
+      soldNozzles.add(Object.assign(nozzle, { totalizer: totalizerEnd, totalizerAt: endedAt }));
+    }
+  }
+
   function addSale(dispenser, event) {
-    const nozzle = nozzles.get(dispenser.id)[event.nozzle];
+    const nozzle = nozzles.get(dispenser.id + event.nozzle);
     const sale = saleFrom(event, dispenser, nozzle, event.receivedAt ?? now);
-    if (earlyVoids.has(sale.externalId)) sale.status = 'voided';
-    known.set(sale.externalId, sale);
-    added.push(sale);
+    if (earlyVoids.get(sale.externalId)?.some((early) => agreesWith(sale, early))) sale.status = 'voided';
+    sales.set(sale.externalId, sale);
+    addedSales.push(sale);
     tally.addSale(sale);
     if (endsLiveSale(dispenser, sale)) change(dispenser, NO_LIVE_SALE);
-    if (nozzle && sale.totalizerEnd !== null && sale.endedAt >= (nozzle.totalizerAt ?? 0)) {
-      metered.add(Object.assign(nozzle, { totalizer: sale.totalizerEnd, totalizerAt: sale.endedAt }));
-    }
+    if (nozzle) noteOnNozzle(nozzle, sale);
     return ACCEPTED;
   }
 
   function transaction(event) {
-    const earlier = known.get(event.externalId);
-    if (earlier && !isSameSale(earlier, event)) return refuse(event, REUSED_ID);
+    const earlier = sales.get(event.externalId);
+    if (earlier && !agreesWith(earlier, event)) return refused(REUSED_ID);
     if (earlier) return event.status === 'voided' ? voidSale(event) : DUPLICATE;
     if (pumps.has(event.pump)) return addSale(pumps.get(event.pump), event);
     // The copy that waits for its pump may be an earlier one that was not yet voided.
     if (event.status === 'voided') voidSale(event);
-    return refuse(event, unknownPump(event.pump), true);
+    return refused(unknownPump(event.pump));
   }
 
   return {
-    handlers: { transaction, void: voidSale, 'unreadable-sale': (event) => refuse(event, event.reason) },
-    async save() {
-      const newlyRefused = await keepRefusals(db, site.id, refusals, now);
-      if (newlyRefused > 0) tally.addRefusals(now, newlyRefused);
-      await earlyVoids.save();
-      await markVoided(db, voidedNumbers);
-      await saveTotalizers(db, [...metered]);
-      await applyTally(db, tally);
-      // Last, because numbering sales makes other sites' sales wait for this commit.
-      await insertSales(db, added);
-    },
+    handlers: { transaction, void: voidSale },
+    save: () =>
+      together(db, [
+        () => insertSales(db, addedSales),
+        () =>
+          markVoided(
+            db,
+            voidedSales.flatMap(({ seq }) => seq ?? []),
+          ),
+        () => insertEarlyVoids(db, site.id, newEarlyVoids),
+        () => saveLatestSales(db, [...soldNozzles]),
+      ]),
   };
 }

@@ -11,7 +11,7 @@ export const anyone = async () => ({});
 export async function siteGateway({ db }, bearer) {
   const site = bearer && (await findSiteByKey(db, { keyHash: digestOf(bearer) }));
   if (!site) throw unauthorized('The gateway key is missing, wrong or replaced');
-  return { siteId: site.id };
+  return { siteId: site.id, timeZone: site.timeZone };
 }
 
 /** Anyone whose token is still good, even if they have lost their access. */

@@ -1,15 +1,12 @@
 import { isOutage } from '../database/index.js';
-import { Refusal } from '../errors.js';
+import { Refusal, unavailable } from '../errors.js';
 import { loggable } from '../services/logging.js';
 
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
-  if (isOutage(error)) {
-    const refusal = new Refusal(503, 'unavailable', 'The database is unavailable. Try again in a moment.');
-    return Object.assign(refusal, { retryAfterSeconds: 5 });
-  }
+  if (isOutage(error)) return unavailable('The database is unavailable. Try again in a moment.');
   if (error.status === 413) return new Refusal(413, 'too_large', `The body is over the limit of ${error.limit} bytes`);
-  if (error.type === 'entity.parse.failed') return new Refusal(400, 'invalid', 'The body must be a valid JSON object');
+
   if (error.status >= 400 && error.status < 500) {
     return new Refusal(400, 'invalid', "The request's address, encoding or body could not be read");
   }

@@ -6,8 +6,17 @@ import { found, Refusal } from '../errors.js';
 const MAX_FIELDS_NAMED = 40;
 const recordId = field.id();
 
+function parsed(text, parse) {
+  try {
+    return parse(text || '{}');
+  } catch {
+    throw new Refusal(400, 'invalid', 'The body must be a valid JSON object');
+  }
+}
+
 function checked(schema, value) {
-  if (Array.isArray(value)) throw new Refusal(400, 'invalid', 'The body must be a JSON object');
+  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
+  if (!isObject) throw new Refusal(400, 'invalid', 'The body must be a JSON object');
   const { data, error } = schema.safeParse(value);
   if (!error) return data;
   const fields = {};
@@ -16,13 +25,13 @@ function checked(schema, value) {
 }
 
 /** Gives the function that reads and checks a route's query string or JSON body. */
-export function inputReader({ method, input: schema, bodyLimit = '100kb' }) {
+export function inputReader({ method, input: schema, bodyLimit = '100kb', parse = JSON.parse }) {
   if (!schema) return () => undefined;
   if (method === 'GET') return (request) => checked(schema, request.query);
-  const readBody = promisify(express.json({ limit: bodyLimit, type: () => true }));
+  const readBody = promisify(express.text({ limit: bodyLimit, type: () => true }));
   return async (request, response) => {
     await readBody(request, response);
-    return checked(schema, request.body ?? {});
+    return checked(schema, parsed(request.body, parse));
   };
 }
 

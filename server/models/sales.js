@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { v7 as uuid } from 'uuid';
 import { param, prepared } from '../database/prepared.js';
 import { inList, saveRows } from '../database/sql.js';
-import { takeNumbers } from './counters.js';
 
 export const newestFirst = (query) => query.orderBy('sales.endedAt', 'desc').orderBy('sales.seq', 'desc');
 
@@ -10,7 +9,15 @@ const described = (db) =>
   db('sales')
     .join('sites', 'sites.id', 'sales.siteId')
     .join('dispensers', 'dispensers.id', 'sales.dispenserId')
-    .select('sales.*', 'currency', 'timeZone', { siteName: 'sites.name', dispenserName: 'dispensers.name' });
+    .join('site_grades', { 'site_grades.siteId': 'sales.siteId', 'site_grades.grade': 'sales.grade' })
+    .select('sales.*', 'currency', 'timeZone')
+    .select({ siteName: 'sites.name', dispenserName: 'dispensers.name', gradeName: 'site_grades.name' });
+
+// These two conditions are written as their partial indexes declare them, with no bound value, so that those are used.
+export const IS_VOIDED = `sales.status = 'voided'`;
+
+/** `flag` is one of `SALE_FLAGS`. */
+export const hasFlag = (flag) => `sales.flags like '%${flag}%'`;
 
 export const findSale = (db, id) => described(db).where('sales.id', id).first();
 
@@ -28,15 +35,10 @@ export const findSalesByExternalId = prepared((db) =>
     .where(inList(db, 'externalId', param('externalIds'))),
 );
 
-/** Stores rows from `saleFrom`, giving each its `seq` and `id`. The caller brings the totals up to date. */
+/** Stores rows from `saleFrom`, giving each its `id`. The caller brings the totals up to date. */
 export async function insertSales(trx, sales) {
-  if (sales.length === 0) return;
-  const first = await takeNumbers(trx, 'sales', sales.length);
   const random = randomBytes(16 * sales.length);
-  sales.forEach((sale, index) => {
-    sale.seq = first + index;
-    sale.id = uuid({ random: random.subarray(16 * index) });
-  });
+  sales.forEach((sale, index) => (sale.id = uuid({ random: random.subarray(16 * index) })));
   await saveRows(trx, 'sales', sales);
 }
 

@@ -1,6 +1,6 @@
 import { v7 as uuid } from 'uuid';
 import { param, prepared } from '../database/prepared.js';
-import { countOf, inList } from '../database/sql.js';
+import { countOf, inList, LockBusy } from '../database/sql.js';
 import { sortKey } from '../rules/names.js';
 import { within } from './scope.js';
 
@@ -17,7 +17,7 @@ export const findSite = (db, id) => db('sites').where({ id }).first();
 export const findSiteByKey = prepared((db) =>
   db('sites')
     .where({ gatewayKeyHash: param('keyHash') })
-    .first('id'),
+    .first('id', 'timeZone'),
 );
 
 export const allSitesExist = async (db, ids) =>
@@ -27,11 +27,16 @@ const selectForUpdate = prepared((trx) =>
   trx('sites')
     .where({ id: param('id') })
     .forNoKeyUpdate()
+    .modify((query) => trx.client.dialect === 'postgresql' && query.skipLocked())
     .first(),
 );
 
 /** Locks a site's row and gives it. Whatever changes its dispensers, sales, alerts or commands does this first. */
-export const lockSite = (trx, id) => selectForUpdate(trx, { id });
+export async function lockSite(trx, id) {
+  const site = await selectForUpdate(trx, { id });
+  if (!site && (await findSite(trx, id))) throw new LockBusy(`Site ${id} is locked by another transaction`);
+  return site;
+}
 
 export const noteGatewayCall = prepared((trx) =>
   trx('sites')
@@ -48,3 +53,5 @@ export async function updateSite(db, id, changes) {
   const [site] = await db('sites').where({ id }).update(rowOf(changes), '*');
   return site;
 }
+
+export const siteIdsToRecount = (db) => db('sites').whereNotNull('recountTo').pluck('id');

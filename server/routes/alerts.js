@@ -7,5 +7,7 @@ import { route } from './route.js';
 export default [
   route('GET /alerts', staff, alerts.list, alertsQuery),
   route('GET /alerts/feed', staff, alerts.feed, feedQuery),
+  route('GET /alerts/counts', staff, alerts.counts),
+  route('GET /alerts/:id', staff, alerts.show),
   route('POST /alerts/:id/acknowledge', staff, alerts.acknowledge, forms.acknowledgeForm),
 ];

@@ -9,3 +9,6 @@ export const sortKey = (name) =>
     .replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 
 export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
+
+/** Grades, and payment methods, are the same if they differ only in letter case or spaces. */
+export const labelKey = (label) => label.toLowerCase().toUpperCase().replace(/\s/g, '');

@@ -1,11 +1,21 @@
-import { spanOfDays } from './time.js';
+import { MINUTE, momentsShowing, spanOfDays } from './time.js';
+
+/** A range of local dates, narrowed to a time of day on its first and last. `toTime`'s minute is included. */
+function spanOf(timeZone, { from, to, fromTime, toTime }) {
+  const { start, end } = spanOfDays(timeZone, from, to);
+  const showing = (date, time) => momentsShowing(timeZone, Date.parse(`${date}T${time}Z`));
+  return {
+    start: fromTime ? showing(from, fromTime)[0] : start,
+    end: toTime ? showing(to, toTime).at(-1) + MINUTE : end,
+  };
+}
 
 /**
- * A range of local dates starts and ends at a different moment in each zone. This cuts it into stretches of time,
- * newest first, each with the zones that are inside the range for the whole stretch.
+ * A local range starts and ends at a different moment in each zone. This cuts it into stretches of time, newest first,
+ * each with the zones that are inside the range for the whole stretch.
  */
-export function stretchesOf(timeZones, { from, to }) {
-  const spans = timeZones.map((timeZone) => ({ timeZone, ...spanOfDays(timeZone, from, to) }));
+export function stretchesOf(timeZones, range) {
+  const spans = timeZones.map((timeZone) => ({ timeZone, ...spanOf(timeZone, range) }));
   const edges = [...new Set(spans.flatMap(({ start, end }) => [start, end]))].sort((a, b) => b - a);
   return edges
     .slice(1)

@@ -5,7 +5,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const EARLIEST_PLAUSIBLE = Date.UTC(2000, 0, 1);
+export const EARLIEST_PLAUSIBLE = Date.UTC(2000, 0, 1);
 
 export const isPlausible = (time, now) => time >= EARLIEST_PLAUSIBLE && time <= now + 10 * MINUTE;
 
@@ -34,12 +34,24 @@ export function localClock(timeZone, time) {
   return { date: dateOfDay(Math.floor(local / DAY)), hour: Math.floor((local % DAY) / HOUR), utcOffset };
 }
 
-// Where the clocks change at midnight, 00:00 comes twice or not at all, so both neighbouring offsets are tried.
-function firstMomentFrom(timeZone, midnight) {
-  const offsetAt = (time) => Math.round(offsetsOf(timeZone)(time) * MINUTE);
-  const candidates = [midnight - offsetAt(midnight - DAY), midnight - offsetAt(midnight + DAY)];
-  return Math.min(...candidates.filter((time) => time + offsetAt(time) >= midnight));
+const offsetMsAt = (timeZone, time) => Math.round(offsetsOf(timeZone)(time) * MINUTE);
+
+/** A wall-clock time, given as if in UTC, under the zone's offsets of the day before and the day after. */
+const underNeighbouringOffsets = (timeZone, wallClock) =>
+  [wallClock - DAY, wallClock + DAY].map((time) => wallClock - offsetMsAt(timeZone, time));
+
+/** When a zone's clocks show this time: twice in a repeated hour. A skipped time is read as if they had not changed. */
+export function momentsShowing(timeZone, wallClock) {
+  const candidates = underNeighbouringOffsets(timeZone, wallClock);
+  const moments = [...new Set(candidates)].filter((time) => time + offsetMsAt(timeZone, time) === wallClock);
+  return moments.length > 0 ? moments : [candidates[0]];
 }
+
+// Where the clocks change at midnight, 00:00 comes twice or not at all.
+const firstMomentFrom = (timeZone, midnight) =>
+  Math.min(
+    ...underNeighbouringOffsets(timeZone, midnight).filter((time) => time + offsetMsAt(timeZone, time) >= midnight),
+  );
 
 /** The first moment that is no longer on `date`. */
 export const endOfDay = (timeZone, date) => firstMomentFrom(timeZone, Date.parse(date) + DAY);

@@ -1,19 +1,34 @@
 import { z } from 'zod';
 import * as field from '../../validation/fields.js';
-import { ALERT_STATES } from '../models/alerts.js';
-import { SEVERITIES } from '../rules/alerts.js';
-import { digits, limit, siteId, wait, withDefault } from './query.js';
+import { ALERT_STATES, SEVERITIES, SOURCES } from '../rules/alerts.js';
+import { digits, page, siteId, wait, withDefault, yesOrNo } from './query.js';
 
-const DEFAULT_ALERT_LIMIT = 1000;
+const DEFAULT_LIMIT = 1000;
+const MAX_LIMIT = 10_000;
+
+const TOO_MANY = `Ask for 1 to ${MAX_LIMIT} alerts at once. Read the rest with page=2, or narrow the list by siteId, state, severity or code`;
+const limit = z.transform((asked, context) => {
+  const { data, error } = field.wholeNumber(1, MAX_LIMIT).safeParse(asked);
+  if (error) context.addIssue(TOO_MANY);
+  return data;
+});
+
+// The whole text is among them, since a gateway's code may itself hold a comma.
+const codes = field.text(1000).transform((list) => [list, ...list.split(',').map((code) => code.trim())]);
 
 export const alertsQuery = z.object({
   siteId,
   state: field.optional(field.oneOf(ALERT_STATES)),
   severity: field.optional(field.oneOf(SEVERITIES)),
-  limit: withDefault(limit, DEFAULT_ALERT_LIMIT),
+  source: field.optional(field.oneOf(SOURCES)),
+  code: field.optional(codes),
+  clearedUnseen: yesOrNo,
+  limit: withDefault(limit, DEFAULT_LIMIT),
+  page,
 });
 
 export const feedQuery = z.object({
   wait,
   after: field.optional(digits(/^\d{1,15}$/, 'Must be a cursor from this feed')),
+  includeCleared: yesOrNo,
 });

@@ -1,18 +1,22 @@
 import { z } from 'zod';
 import * as field from '../../validation/fields.js';
 import { transactionDays } from '../../validation/forms.js';
+import { SALE_FLAGS, SALE_STATUSES } from '../rules/sales.js';
 import { page, siteId } from './query.js';
 
 const saleFilters = transactionDays.safeExtend({
   siteId,
   dispenserId: field.optional(field.id()),
   grade: field.optional(field.text(60)),
+  flag: field.optional(field.oneOf(SALE_FLAGS)),
+  status: field.optional(field.oneOf(SALE_STATUSES)),
 });
 const count = z.int().nonnegative();
 const position = z.object({
   filters: saleFilters,
   watermark: count,
   total: count,
+  voided: count.default(0),
   passed: count,
   after: z.tuple([count, count]).optional(),
 });
@@ -29,3 +33,5 @@ const cursor = z.string(NOT_A_CURSOR).transform((text, context) => {
 });
 
 export const transactionsQuery = saleFilters.safeExtend({ page, cursor: field.optional(cursor) });
+
+export const refusedSalesQuery = z.object({ page, date: field.optional(field.date) });

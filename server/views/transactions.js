@@ -5,7 +5,8 @@ import { pick } from './pick.js';
 
 export const transactionView = (sale) => ({
   ...pick(sale, ['id', 'externalId', 'siteId', 'siteName', 'currency', 'timeZone', 'dispenserId', 'dispenserName']),
-  ...pick(sale, ['nozzleId', 'nozzleNumber', 'grade', 'paymentMethod', 'status']),
+  ...pick(sale, ['nozzleId', 'nozzleNumber', 'paymentMethod', 'status']),
+  grade: sale.gradeName,
   volume: fromThousandths(sale.volume),
   unitPrice: fromThousandths(sale.unitPrice),
   amount: fromHundredths(sale.amount),
@@ -15,9 +16,11 @@ export const transactionView = (sale) => ({
   sentEndedAt: isoTime(sale.sentEndedAt),
   localStartedAt: localIsoTime(sale.timeZone, sale.startedAt),
   localEndedAt: localIsoTime(sale.timeZone, sale.endedAt),
+  localSentEndedAt: localIsoTime(sale.timeZone, sale.sentEndedAt),
   totalizerStart: fromThousandths(sale.totalizerStart),
   totalizerEnd: fromThousandths(sale.totalizerEnd),
   flags: flagsOf(sale),
+  unreadFields: sale.unreadFields?.split(',') ?? [],
 });
 
 export const refusedSaleView = (refusal) => ({

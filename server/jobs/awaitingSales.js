@@ -1,0 +1,25 @@
+import { setImmediate as letRequestsRun } from 'node:timers/promises';
+import { inTransaction } from '../database/sql.js';
+import { applyEvents } from '../ingest/index.js';
+import { salesAwaitingPump } from '../models/refusedSales.js';
+import { lockSite } from '../models/sites.js';
+import { readEvent } from '../schemas/events.js';
+
+/**
+ * Applies the sales that were refused while the site had no dispenser with this pump number. It takes a few at a time,
+ * so that requests are served in between, until none is left or the `stopping` signal comes.
+ */
+export async function applyAwaitingSales({ db, clock, stopping }, { siteId, pumpNumber: pump }) {
+  async function step(trx) {
+    const site = await lockSite(trx, siteId);
+    const retried = await salesAwaitingPump(trx, { siteId, pump });
+    const events = retried.map(({ event, receivedAt }) => ({
+      ...readEvent({ ...JSON.parse(event), type: 'transaction' }, { timeZone: site.timeZone, now: receivedAt }),
+      receivedAt,
+    }));
+    if (retried.length > 0) await applyEvents({ db: trx, site, now: clock(), retried }, events);
+    return retried.length > 0;
+  }
+
+  while (!stopping.aborted && (await inTransaction(db, step, { durable: false }))) await letRequestsRun();
+}
