@@ -3,8 +3,8 @@ import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
 
 const GRACE_MS = 10_000;
-// Longer than the minute that reverse proxies keep an idle connection, so that they never reuse one as it closes.
-const KEEP_ALIVE_MS = 65_000;
+// Longer than the 2 minutes for which Caddy keeps an idle connection, so that it never reuses one as it closes.
+const KEEP_ALIVE_MS = 130_000;
 
 /** Serves `app`. `close` lets the requests in hand finish, then drops every connection. */
 export async function listen(app, { host, port }) {

@@ -1,5 +1,6 @@
 import { pino } from 'pino';
 import { createApp } from './app.js';
+import { takeDataFolder } from './database/dataFolder.js';
 import { migrate, openDatabase } from './database/index.js';
 import { finishRecounts } from './jobs/recount.js';
 import { startReportRunner } from './jobs/reportRunner.js';
@@ -18,13 +19,14 @@ import { createWriteHealth } from './services/writeHealth.js';
  * Migrates the database and serves the API, and the browser build in `webDir` if given. With neither `databaseUrl`
  * nor `dataDir` the database is in memory. `now` is the server's only clock. `createdAdmin` is set when this start
  * made the first administrator. With `timedJobs: false` the periodic jobs run only on `runJobs()`.
- * `onUpgrade(text)` hears the progress of an upgrade.
+ * `onUpgrade(text, endsStep)` hears the progress of an upgrade.
  */
 export async function startServer(settings = {}) {
   const { host = '127.0.0.1', port = 0, databaseUrl, dataDir, now = Date.now, onUpgrade = () => {} } = settings;
   const logger = settings.logger ?? pino({ enabled: false });
   const clock = () => Math.floor(now());
   const location = { databaseUrl, dataDir };
+  const releaseFolder = dataDir && !databaseUrl ? takeDataFolder(dataDir) : undefined;
   const db = openDatabase(location, logger);
   const throttles = { passwords: createThrottle(clock), codes: createThrottle(clock) };
   const stopper = new AbortController();
@@ -46,11 +48,14 @@ export async function startServer(settings = {}) {
     await Promise.all([http?.close(), services.wakeups?.close(), services.reportRunner?.close(), scheduler?.close()]);
     await Promise.all([services.passwords.close(), services.serverRun?.close()]);
     await db.destroy();
+    releaseFolder?.();
   }
 
   try {
-    await migrate(db, { now: clock(), report: onUpgrade });
-    await finishRecounts(services, (done, all) => onUpgrade(`counted the days of ${done} of ${all} sites`));
+    await migrate(db, { now: clock(), report: (text) => onUpgrade(text, true) });
+    await finishRecounts(services, (done, all) =>
+      onUpgrade(`counted the days of ${done} of ${all} sites`, done === all),
+    );
     services.serverRun = await startServerRun(services);
     services.tokens = createTokens(await readSigningSecret(db));
     services.wakeups = await createWakeups({ db, databaseUrl, logger });

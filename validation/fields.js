@@ -31,9 +31,15 @@ export const oneOf = (values) =>
     z.enum(values, `Choose one of ${values.join(', ')}`),
   );
 
-export const email = text(254, 'Enter an email address')
-  .toLowerCase()
-  .regex(z.regexes.unicodeEmail, 'Enter an email address such as name@example.com');
+const NOT_AN_EMAIL = 'Enter an email address such as name@example.com';
+const DELIVERABLE = /^[^\s@.,;:<>()[\]\\"]+(\.[^\s@.,;:<>()[\]\\"]+)*@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)*$/u;
+
+/** The email of an account that may exist, which is looser than what a new one may be. */
+export const email = text(254, 'Enter an email address').toLowerCase().regex(z.regexes.unicodeEmail, NOT_AN_EMAIL);
+
+export const newEmail = email
+  .refine((value) => !value.includes(','), 'An email address has no comma. Did you mean a full stop?')
+  .regex(DELIVERABLE, NOT_AN_EMAIL);
 
 export const password = z.string('Enter your password').min(1, 'Enter your password').max(1000, 'That is too long');
 

@@ -61,7 +61,7 @@ export const dispenserForm = dispenser.superRefine(wholePosition);
 export const dispenserChanges = dispenser.partial().superRefine(wholePosition);
 
 export const userForm = z.object({
-  email: field.email,
+  email: field.newEmail,
   role: field.oneOf(['operator', 'admin']),
   siteIds: z.array(field.id(), 'Must be a list of site ids').max(2000, 'Choose at most 2000 sites').optional(),
   canControl: field.flag.optional(),

@@ -13,6 +13,7 @@ Settings, from the environment or a .env file in this folder:
   DATABASE_URL                 use this PostgreSQL instead
   ADMIN_EMAIL, ADMIN_PASSWORD  the first administrator (admin@example.com, random)
   TRUST_PROXY                  the reverse proxies in front: a count or addresses
+  SMTP_URL, MAIL_FROM          your mail server and the sender, to mail urgent alerts
   LOG_LEVEL                    silent, error, warn, info or debug (info)`;
 
 /** Loads a command's module only when it runs, which keeps `--help` instant. */
@@ -42,12 +43,21 @@ program
   .option('--url <address>', 'the server', 'http://127.0.0.1:3000')
   .option('--seed <number>', 'the same seed gives the same customers', '1')
   .option('--silent', 'leave lock and unlock commands unanswered')
+  .option('--fault <faults...>', 'faults for the server to notice, such as no-sales:2 (see docs/gateway.md)')
+  .option('--days <number>', 'begin with this many days of past sales', '0')
   .action(from('./simulate.js'));
 
 program
   .command('backup <file>')
   .description('copy the SQLite database to a new file, even while it is in use')
   .action(from('./backup.js'));
+
+program
+  .command('copy-to-postgres [url]')
+  .description('copy the SQLite database into an empty PostgreSQL, at this address or DATABASE_URL')
+  .action(from('./copyToPostgres.js'));
+
+program.command('test-mail <email>').description('send a trial message through SMTP_URL').action(from('./testMail.js'));
 
 program
   .command('reset-code <email>')

@@ -1,12 +1,22 @@
-import { pino } from 'pino';
+import { createLogger } from '../services/logging.js';
 import { startServer } from '../start.js';
 import { askedToStop, webDir } from './lifecycle.js';
+import { createProgress } from './progress.js';
 import { readSettings } from './settings.js';
 
 export default async function serve(_options, { args: [stray] }) {
   if (stray) throw new Error(`Unknown command '${stray}'. See --help.`);
-  const { network, storage, admin, logLevel } = readSettings();
-  const server = await startServer({ ...network, ...storage, admin, webDir, logger: pino({ level: logLevel }) });
+  const { network, storage, admin, mail, logLevel } = readSettings();
+  const progress = createProgress();
+  const server = await startServer({
+    ...network,
+    ...storage,
+    admin,
+    mail,
+    webDir,
+    logger: createLogger(logLevel),
+    onUpgrade: (text, endsStep) => progress(`Upgrading the database: ${text}`, endsStep),
+  });
   const stop = askedToStop();
 
   if (server.createdAdmin) {

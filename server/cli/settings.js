@@ -10,10 +10,20 @@ const host = z
   .trim()
   .refine((value) => isIP(value) || z.regexes.hostname.test(value), 'Use an address such as 127.0.0.1 or 0.0.0.0');
 
-const databaseUrl = z
+export const databaseUrl = z
   .string()
   .trim()
   .regex(/^postgres(ql)?:\/\//, 'Use the form postgres://user:password@host:5432/database');
+
+const smtpUrl = z.url({ protocol: /^smtps?$/, hostname: /./, error: 'Use the form smtp://user:password@host:587' });
+
+const sender = z
+  .string()
+  .trim()
+  .refine(
+    (value) => field.newEmail.safeParse(/^[^<>\r\n]*<(.*)>$/.exec(value)?.[1] ?? value).success,
+    'Use an address such as pumps@example.com',
+  );
 
 const proxy = z.union([z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const proxies = z
@@ -33,6 +43,8 @@ const settings = z.object({
   DATABASE_URL: unlessBlank(databaseUrl.optional()),
   ADMIN_EMAIL: unlessBlank(field.email.default('admin@example.com')),
   ADMIN_PASSWORD: unlessBlank(field.newPassword.optional()),
+  SMTP_URL: unlessBlank(smtpUrl.optional()),
+  MAIL_FROM: unlessBlank(sender.optional()),
   TRUST_PROXY: unlessBlank(proxies.optional()),
   LOG_LEVEL: unlessBlank(field.oneOf(['silent', 'error', 'warn', 'info', 'debug']).default('info')),
 });
@@ -46,9 +58,13 @@ export function check(schema, values, prefix = '') {
 
 export function readSettings() {
   const env = check(settings, process.env);
+  if (env.SMTP_URL && !env.MAIL_FROM)
+    throw new Error('MAIL_FROM: SMTP_URL is set, so give the address that mail comes from');
   return {
     network: { host: env.HOST, port: env.PORT, trustProxy: env.TRUST_PROXY },
     storage: env.DATABASE_URL ? { databaseUrl: env.DATABASE_URL } : { dataDir: resolve(env.DATA_DIR) },
+    dataDir: resolve(env.DATA_DIR),
+    mail: env.SMTP_URL && { url: env.SMTP_URL, from: env.MAIL_FROM },
     admin: { email: env.ADMIN_EMAIL, password: env.ADMIN_PASSWORD },
     logLevel: env.LOG_LEVEL,
   };

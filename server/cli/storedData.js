@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
+import { databaseFile } from '../database/dataFolder.js';
 import { openDatabase } from '../database/index.js';
-import { databaseFile } from '../database/sqlite.js';
 
 /** Lends `work` the server's database. Run from the wrong folder, it says so and creates nothing. */
 export async function withDatabase(storage, work) {

@@ -52,18 +52,21 @@ export const acknowledge = withTransaction(async (call) => {
 export function feed(call) {
   const { db, input, clock, response, wakeups, identify } = call;
   let after = input.after ?? Infinity;
-  return wakeups.hold({ topic: ALERTS, seconds: input.wait, response }, async (woken) => {
-    if (!woken) {
-      const end = await endOfFeed(db);
-      // With no cursor, or one from beyond the end as after restoring a backup, the feed starts from now.
-      after = Math.min(after, end);
-      if (after === end) return { items: [], cursor: String(after) };
-    }
-    const { user } = woken ? await identify() : call;
-    const scope = await scopeOf(db, user);
-    const alerts = input.includeCleared
-      ? await openOrUnseenAlertsAfter(db, scope, { after, since: clearedUnseenSince(clock()) })
-      : await openAlertsAfter(db, scope, { after });
-    return { items: alerts.map(alertView), cursor: String(alerts.at(-1)?.seq ?? after) };
-  });
+  return wakeups.hold(
+    { topic: ALERTS, callerId: call.user.sessionId, seconds: input.wait, response },
+    async (woken) => {
+      if (!woken) {
+        const end = await endOfFeed(db);
+        // With no cursor, or one from beyond the end as after restoring a backup, the feed starts from now.
+        after = Math.min(after, end);
+        if (after === end) return { items: [], cursor: String(after) };
+      }
+      const { user } = woken ? await identify() : call;
+      const scope = await scopeOf(db, user);
+      const alerts = input.includeCleared
+        ? await openOrUnseenAlertsAfter(db, scope, { after, since: clearedUnseenSince(clock()) })
+        : await openAlertsAfter(db, scope, { after });
+      return { items: alerts.map(alertView), cursor: String(alerts.at(-1)?.seq ?? after) };
+    },
+  );
 }

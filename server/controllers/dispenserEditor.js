@@ -6,6 +6,7 @@ import { readDispenserDetail } from '../models/dispenserDetail.js';
 import { deleteDispenser, findDispenser, findPump, insertDispenser, updateDispenser } from '../models/dispensers.js';
 import { nameGrades } from '../models/grades.js';
 import { nozzlesOf, replaceNozzles } from '../models/nozzles.js';
+import { keepOutages } from '../models/offlineSpells.js';
 import { latestSalesOf } from '../models/sales.js';
 import { lockSite } from '../models/sites.js';
 import { fromThousandths, toThousandths } from '../rules/decimals.js';
@@ -85,6 +86,7 @@ export const remove = withTransaction(async (call) => {
   if (sale)
     throw conflict('has_sales', "This dispenser has transactions and can't be deleted. Archive the site instead.");
   await detachAlerts(db, record, call.now);
+  await keepOutages(db, record, call.now);
   await deleteDispenser(db, id);
   await audit(call, 'dispenser_delete', id, { name: record.name, siteName: site.name });
 });

@@ -1,10 +1,12 @@
 import { inTransaction } from '../database/sql.js';
 import { applyEvents } from '../ingest/index.js';
-import { pendingCommandsAt } from '../models/commands.js';
+import { timeOutOverdue, unansweredCommandsAt } from '../models/commands.js';
 import { dispensersAt } from '../models/dispensers.js';
 import { nozzlesOf } from '../models/nozzles.js';
+import { hasRealSales } from '../models/sales.js';
 import { findSite, lockSite, noteGatewayCall } from '../models/sites.js';
 import { backlogReachedBy } from '../rules/backlog.js';
+import { isOverdue } from '../rules/commands.js';
 import { readEvent } from '../schemas/events.js';
 import { publishAlerts } from '../services/alertFeed.js';
 import { commandsAt } from '../services/wakeups.js';
@@ -31,15 +33,19 @@ export async function postEvents(call) {
 }
 
 export const pollCommands = ({ db, siteId, input, clock, response, wakeups, identify }) =>
-  wakeups.hold({ topic: commandsAt(siteId), seconds: input.wait, response }, async (woken) => {
+  wakeups.hold({ topic: commandsAt(siteId), callerId: siteId, seconds: input.wait, response }, async (woken) => {
     if (woken) await identify();
+    const commands = await unansweredCommandsAt(db, { siteId });
     const now = clock();
-    const commands = await pendingCommandsAt(db, siteId, now);
-    return { items: commands.map((command) => gatewayCommandView(command, now)) };
+    await timeOutOverdue(db, commands, now);
+    return {
+      items: commands.filter((command) => !isOverdue(command, now)).map((command) => gatewayCommandView(command, now)),
+    };
   });
 
 export const showSite = withSnapshot(async ({ db, siteId }) => {
   const dispensers = await dispensersAt(db, siteId);
   const dispenserIds = dispensers.map(({ id }) => id);
-  return gatewaySiteView(await findSite(db, siteId), dispensers, await nozzlesOf(db, dispenserIds));
+  const site = { ...(await findSite(db, siteId)), hasRealSales: await hasRealSales(db, siteId) };
+  return gatewaySiteView(site, dispensers, await nozzlesOf(db, dispenserIds));
 });

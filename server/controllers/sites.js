@@ -2,8 +2,17 @@ import { conflict, found } from '../errors.js';
 import { RECOUNT_ALL, recountSite } from '../jobs/recount.js';
 import { audit } from '../models/audit.js';
 import { checkSite, scopeOf } from '../models/scope.js';
-import { insertSite, listAllSites, listSites, lockSite, updateSite } from '../models/sites.js';
+import {
+  findNamesake,
+  insertSite,
+  listAllSites,
+  listSites,
+  lockSite,
+  lockSiteNames,
+  updateSite,
+} from '../models/sites.js';
 import { siteHasSales } from '../models/totals.js';
+import { labelKey } from '../rules/names.js';
 import { currencies, timeZones } from '../rules/siteOptions.js';
 import { digestOf, newGatewayKey } from '../services/secrets.js';
 import { listView } from '../views/lists.js';
@@ -20,7 +29,16 @@ export const show = async ({ db, user, id, now }) => siteView(await checkSite(db
 
 export const options = () => ({ timeZones, currencies });
 
+async function checkNameIsFree(db, name) {
+  await lockSiteNames(db);
+  const namesake = await findNamesake(db, name);
+  if (!namesake) return;
+  const holder = namesake.archived ? 'An archived site' : 'Another site';
+  throw conflict('name_taken', `${holder} is called ${namesake.name}. Add its street or town to the name.`, 'name');
+}
+
 export const create = withTransaction(async (call) => {
+  await checkNameIsFree(call.db, call.input.name);
   const site = await insertSite(call.db, call.input);
   await audit(call, 'site_create', site.id, call.input);
   return siteView(site, call.now);
@@ -31,6 +49,7 @@ const saveChanges = withTransaction(async (call) => {
   const current = siteView(found(await lockSite(db, id), 'site'), now);
   const changes = changesTo(current, input);
   if (!changes) return current;
+  if (changes.name && labelKey(input.name) !== labelKey(current.name)) await checkNameIsFree(db, input.name);
   if (changes.currency && (await siteHasSales(db, id))) {
     throw conflict('has_sales', "A site's currency can't change once it has sales", 'currency');
   }

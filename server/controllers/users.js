@@ -1,6 +1,7 @@
 import { conflict, found, invalid } from '../errors.js';
 import { audit } from '../models/audit.js';
-import { allSitesExist } from '../models/sites.js';
+import { endSessionsOf } from '../models/sessions.js';
+import { siteNames } from '../models/sites.js';
 import * as users from '../models/users.js';
 import { compareNames } from '../rules/names.js';
 import { listView } from '../views/lists.js';
@@ -14,8 +15,19 @@ async function checkedFields({ db, id, input }) {
   if (holder && holder.id !== id) throw conflict('email_taken', 'A user with this email already exists', 'email');
   if (!input.siteIds) return input;
   const siteIds = [...new Set(input.siteIds)].sort();
-  if (!(await allSitesExist(db, siteIds))) throw invalid('siteIds', 'One of these sites does not exist');
+  if ((await siteNames(db, siteIds)).length < siteIds.length)
+    throw invalid('siteIds', 'One of these sites does not exist');
   return { ...input, siteIds };
+}
+
+/** Names the sites that a change of `siteIds` adds and removes, for the audit log. */
+async function withSiteNames(db, { from, to }) {
+  const namesOnlyIn = (ids, others) =>
+    siteNames(
+      db,
+      ids.filter((id) => !others.includes(id)),
+    );
+  return { from, to, added: await namesOnlyIn(to, from), removed: await namesOnlyIn(from, to) };
 }
 
 export const list = withSnapshot(async ({ db }) => {
@@ -29,7 +41,7 @@ export const invite = withTransaction(async (call) => {
   await users.lockAccounts(db);
   const fields = await checkedFields(call);
   const id = await users.insertUser(db, fields, now);
-  await audit(call, 'user_invite', id, fields);
+  await audit(call, 'user_invite', id, { ...fields, siteNames: await siteNames(db, fields.siteIds ?? []) });
   return { user: await viewOf(db, id), ...codeView(await users.issueCode(db, id, now)) };
 });
 
@@ -45,6 +57,8 @@ export const update = withTransaction(async (call) => {
   if ((await users.countActiveAdmins(db)) === 0) {
     throw conflict('last_admin', "The last active administrator can't be disabled or demoted");
   }
+  if (changes.disabled) await endSessionsOf(db, id);
+  if (changes.siteIds) changes.siteIds = await withSiteNames(db, changes.siteIds);
   await audit(call, 'user_edit', id, { email: current.email, changes });
   return viewOf(db, id);
 });

@@ -1,7 +1,7 @@
 import createKnex from 'knex';
-import { migrationSource } from '../migrations/index.js';
+import { MIGRATIONS, migrationSource } from '../migrations/index.js';
 import { dialectAt, markOutage, withConnection } from './driver.js';
-import { holdLock, inTransaction } from './sql.js';
+import { holdLock, inTransaction, withLongQueries } from './sql.js';
 
 /** A Knex on PostgreSQL (`databaseUrl`), on a SQLite file (`dataDir`) or, with neither, in memory. */
 export function openDatabase(location, logger) {
@@ -18,11 +18,29 @@ export function openDatabase(location, logger) {
   return db;
 }
 
-export const migrate = (db, { now = Date.now(), report = () => {} } = {}) =>
-  inTransaction(db, async (trx) => {
+/** The names of the migrations that a database has had. One that this release does not know is refused. */
+export async function appliedMigrations(db) {
+  const names = (await db.schema.hasTable('knex_migrations'))
+    ? await db('knex_migrations').orderBy('id').pluck('name')
+    : [];
+  if (names.some((name) => !MIGRATIONS.includes(name))) {
+    throw new Error('This database was made by a newer release. Run that release, or restore a backup from before it.');
+  }
+  return names;
+}
+
+/** Applies the migrations called `names` in a transaction, and tells `report` how it is going. */
+export async function applyMigrations(trx, { names = MIGRATIONS, now = Date.now(), report = () => {} } = {}) {
+  await withLongQueries(trx, async () => {
     await holdLock(trx, 'migrations');
-    await trx.migrate.latest({ migrationSource: migrationSource({ now, report }), disableTransactions: true });
+    const isUpgrade = (await appliedMigrations(trx)).length > 0;
+    const context = { now, report: (text) => isUpgrade && report(text) };
+    await trx.migrate.latest({ migrationSource: migrationSource(names, context), disableTransactions: true });
   });
+}
+
+/** One commit, so that an interrupted upgrade leaves the database as it was. */
+export const migrate = (db, options) => inTransaction(db, (trx) => applyMigrations(trx, options));
 
 /** Where another thread can read this database. One in memory cannot be shared, so it is copied. */
 export async function locationForWorker(db, { databaseUrl, dataDir }) {

@@ -77,3 +77,8 @@ export const inCorrelated = (db, column, subquery) => db.raw('?? = any(array ?)'
 
 export const holdLock = (trx, name) =>
   trx.raw('select pg_advisory_xact_lock(hashtext(current_schema()), hashtext(?))', [name]);
+
+export function withLongQueries({ connection: { stream } }, work) {
+  stream.setTimeout(0);
+  return work().finally(() => stream.setTimeout(SILENCE_LIMIT_MS));
+}

@@ -38,6 +38,10 @@ export const together = (db, steps) => dialectOf(db).together(steps);
 /** Makes other transactions that ask for the same name wait until this one ends. */
 export const holdLock = (trx, name) => dialectOf(trx).holdLock(trx, name);
 
+/** Runs `work`, whose queries in this transaction may take minutes without counting as a lost connection. */
+export const withLongQueries = (trx, work) =>
+  withConnection(trx, (connection) => dialectOf(trx).withLongQueries(connection, work));
+
 /** A `column in (…)` condition whose SQL is the same for any number of values. */
 export const inList = (db, column, values) => dialectOf(db).inList(db, column, values);
 

@@ -1,14 +1,14 @@
 // SQLite's side of what differs between the databases. postgres.js exports the same names.
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
 import { memoize } from '../memoize.js';
+import { databaseFile } from './dataFolder.js';
 
 const OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 const SYNC_EACH_COMMIT = 'pragma synchronous = FULL';
 
-const statementsOn = new WeakMap();
+// A long reader or a migration makes the WAL grow. It is cut back to this size afterwards.
+const WAL_LIMIT_BYTES = 16 * 2 ** 20;
 
-export const databaseFile = (dataDir) => path.resolve(dataDir, 'fuel-pump-monitoring.sqlite');
+const statementsOn = new WeakMap();
 
 /** The driver gives rows as arrays so much faster than as objects that it pays to keep their columns' `names` here. */
 function prepare(connection, sql) {
@@ -19,7 +19,8 @@ function prepare(connection, sql) {
 
 function setUp(connection, done) {
   connection.exec(`pragma busy_timeout = 2000; pragma foreign_keys = ON`);
-  if (!connection.readonly) connection.exec(`pragma journal_mode = WAL; ${SYNC_EACH_COMMIT}`);
+  if (!connection.readonly)
+    connection.exec(`pragma journal_mode = WAL; pragma journal_size_limit = ${WAL_LIMIT_BYTES}; ${SYNC_EACH_COMMIT}`);
   const statementFor = memoize(500, (sql) => prepare(connection, sql));
   statementsOn.set(connection, statementFor);
   done();
@@ -27,7 +28,6 @@ function setUp(connection, done) {
 
 /** `image` is a serialized database, with which a worker reads a copy of one that is in memory. */
 export function knexSettings({ dataDir, image, readonly }) {
-  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const inMemory = image ? Buffer.from(image.buffer, image.byteOffset, image.byteLength) : ':memory:';
   return {
     client: 'better-sqlite3',
@@ -103,3 +103,5 @@ export const inCorrelated = (db, column, subquery) => db.raw('?? in ?', [column,
 
 // A writing transaction already has the whole database to itself.
 export async function holdLock() {}
+
+export const withLongQueries = (_connection, work) => work();

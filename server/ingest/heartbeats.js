@@ -1,5 +1,5 @@
-import { insertSpells } from '../models/offlineSpells.js';
-import { offlineFrom } from '../rules/liveness.js';
+import { absorbClockStep, insertSpells } from '../models/offlineSpells.js';
+import { offlineFrom, wasSeenInFuture } from '../rules/liveness.js';
 import { followLiveSale, startLiveSale } from './liveSales.js';
 import { applyReportedLock } from './locks.js';
 import { ACCEPTED, onPump } from './results.js';
@@ -9,9 +9,12 @@ export function createHeartbeatHandlers(batch) {
   const endedSpells = [];
 
   async function heartbeat(dispenser, { firmware, locked, sale }) {
-    const startedAt = offlineFrom(dispenser);
+    if (wasSeenInFuture(dispenser, now)) change(dispenser, await absorbClockStep(db, dispenser, now));
+    const startedAt = offlineFrom(dispenser, now);
     if (startedAt < now) endedSpells.push({ dispenserId: dispenser.id, startedAt, endedAt: now });
-    if (typeof locked === 'boolean') await applyReportedLock(batch, dispenser, locked);
+    if (now >= dispenser.setBackFrom) change(dispenser, { setBackFrom: null, setBackByMs: null });
+
+    if (locked !== null) await applyReportedLock(batch, dispenser, locked);
     change(dispenser, { lastSeenAt: now, firmware: firmware ?? dispenser.firmware });
     followLiveSale(batch, dispenser, sale);
     return ACCEPTED;

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import { together } from '../database/sql.js';
+import { entryOf } from '../entryOf.js';
 import { findEarlyVoids, insertEarlyVoids } from '../models/earlyVoids.js';
 import { nozzlesOf, saveLatestSales } from '../models/nozzles.js';
 import { findSalesByExternalId, insertSales, markVoided } from '../models/sales.js';
 import { endsLiveSale, NO_LIVE_SALE } from '../rules/liveness.js';
 import { REUSED_ID, VOID_OF_ANOTHER } from '../rules/refusals.js';
 import { agreesWith, saleFrom } from '../rules/sales.js';
-import { entryOf } from '../rules/tally.js';
 import { ACCEPTED, DUPLICATE, refused, unknownPump } from './results.js';
 
 export async function createSaleHandlers({ db, site, now, pumps, change, tally, addedSales, voidedSales }, events) {

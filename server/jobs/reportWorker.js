@@ -17,7 +17,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const CSV = { escape_formulas: true, record_delimiter: 'windows', quoted_match: /[\r\n;\t]/ };
 
 async function build(db, { report, now, stopFlag }) {
-  const sites = await sitesOfReport(db, report.id);
+  const sites = await sitesOfReport(db, report);
   const parts = REPORTS[report.type]({ db, sites, from: report.from, to: report.to, now });
   let part;
   async function* csv() {

@@ -9,8 +9,9 @@ export async function up(db) {
   });
 
   await db.schema.alterTable('dispensers', (table) => {
-    // The highest that `lastSeenAt` has been, once the clock has been set back. Otherwise null.
-    table.bigint('furthestSeenAt');
+    // After the clock was set back, and until it is there again: what `lastSeenAt` had reached, and the step's size.
+    table.bigint('setBackFrom');
+    table.bigint('setBackByMs');
     // The command behind the latest change of `lockedFlag`, if there was one.
     table.uuid('lockCommandId');
     // Counts the heartbeats that carried `locked`, which orders them against commands whatever the clock does.

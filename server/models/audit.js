@@ -1,18 +1,15 @@
 import { v7 as uuid } from 'uuid';
 import { pageOf } from '../database/sql.js';
 
-/** Records an event in the transaction of the change itself. With no `user`, it is something that a site did. */
+/** Records an event in the transaction of the change itself. With no `user`, a site or the server did it. */
 export const audit = ({ db, user, now }, action, targetId, detail) =>
   db('audit_events').insert({
     id: uuid(),
-    userId: user?.id ?? null,
+    ...(user && { userId: user.id, userEmail: user.email }),
     action,
     targetId,
     detail: JSON.stringify(detail),
     at: now,
   });
 
-export function pageOfAudit(db, page) {
-  const userEmail = db('users').select('email').where('users.id', db.ref('audit_events.userId'));
-  return pageOf(db('audit_events').select('*', { userEmail }).orderBy('seq', 'desc'), page);
-}
+export const pageOfAudit = (db, page) => pageOf(db('audit_events').orderBy('seq', 'desc'), page);

@@ -2,7 +2,7 @@
 import { param, prepared } from '../database/prepared.js';
 import { inList } from '../database/sql.js';
 import { addDays, localClock } from '../rules/time.js';
-import { gradeTotals } from './totals.js';
+import { gradeTotals } from './grades.js';
 
 const NO_SALES = { sales: 0, amount: '0', gatewayAmount: '0', mismatches: 0, refused: 0, hours: Array(24).fill(0) };
 

@@ -2,14 +2,14 @@ import { v7 as uuid } from 'uuid';
 import { searchKey } from '../../validation/searchKey.js';
 import { param, prepared } from '../database/prepared.js';
 import { countOf, saveRows } from '../database/sql.js';
-import { liveCutoffs, NO_LIVE_SALE } from '../rules/liveness.js';
+import { liveCutoffs, longOfflineCutoffs, NO_LIVE_SALE } from '../rules/liveness.js';
 import { within } from './scope.js';
 import { bySiteName } from './sites.js';
-import { statusSql } from './status.js';
+import { longOfflineSql, statusSql } from './status.js';
 
 const LOCK = ['lockedFlag', 'lockChangedAt', 'lockChangedAtSite'];
 const LISTED = ['id', 'siteId', 'name', 'pumpNumber', 'lat', 'lng', 'firmware', 'lastSeenAt', ...LOCK];
-const REPORTED = ['lastSeenAt', 'furthestSeenAt', 'firmware', 'lockCommandId', 'lockReports', ...LOCK];
+const REPORTED = ['lastSeenAt', 'setBackFrom', 'setBackByMs', 'firmware', 'lockCommandId', 'lockReports', ...LOCK];
 
 const rowOf = (fields) => (fields.name ? { ...fields, searchName: searchKey(fields.name) } : fields);
 
@@ -37,7 +37,7 @@ const siteDispensers = prepared((db) =>
 
 export const dispensersAt = (db, siteId) => siteDispensers(db, { siteId });
 
-function matching(db, scope, { status, pattern, located }, now) {
+function matching(db, scope, { status, pattern, located, longOffline }, now) {
   const query = withStatus(db, now)
     .select(...LISTED.map((column) => `dispensers.${column}`), 'saleSeenAt', 'saleVolume', 'saleAmount')
     .select('unresolvedCritical')
@@ -46,17 +46,27 @@ function matching(db, scope, { status, pattern, located }, now) {
     .orderBy('pumpNumber');
   if (status) query.where(statusAt(db, now), status);
   if (pattern) query.whereRaw(`"searchName" like ? escape '!'`, pattern);
+  if (longOffline) query.where(longOfflineSql(db, longOfflineCutoffs(now)));
   if (located) query.whereNotNull('dispensers.lat');
   if (located === false) query.whereNull('dispensers.lat');
   return query;
 }
 
-export async function listDispensers(db, scope, { search, limit, ...others }, now) {
+export async function listDispensers(db, scope, { search, limit, page, ...others }, now) {
   const filters = { ...others, pattern: search && `%${searchKey(search).replace(/[!%_]/g, '!$&')}%` };
   const query = () => matching(db, scope, filters, now);
-  const items = await (limit ? query().limit(limit) : query());
-  return { items, total: items.length === limit ? await countOf(query()) : items.length };
+  const items = await query()
+    .limit(limit)
+    .offset((page - 1) * limit);
+  return { items, total: items.length === limit || page > 1 ? await countOf(query()) : items.length };
 }
+
+/** The sites with a dispenser last seen, or a gateway last heard, after this time. */
+export const siteIdsHeardAfter = (db, time) =>
+  db('sites')
+    .where('lastGatewayAt', '>', time)
+    .orWhereIn('id', db('dispensers').select('siteId').where('lastSeenAt', '>', time))
+    .pluck('id');
 
 export async function insertDispenser(db, fields, now) {
   const id = uuid();

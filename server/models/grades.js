@@ -1,7 +1,8 @@
 // A sale keeps its grade as it was spelt then. `site_grades` gives each spelling the `key` that makes it one grade with
 // the others, and the `name` that the grade is shown by.
+import { entryOf } from '../entryOf.js';
 import { compareNames, labelKey } from '../rules/names.js';
-import { addHours, addTotals, entryOf, noHours, sumOfTotals } from '../rules/tally.js';
+import { addHours, addTotals, noHours, sumOfTotals } from '../rules/tally.js';
 import { nozzlesAt } from './nozzles.js';
 import { siteIdsWithin } from './scope.js';
 

@@ -1,43 +1,51 @@
 import { v7 as uuid } from 'uuid';
-import { countOf, inTransaction, pageOf, saveRows } from '../database/sql.js';
-import { siteIdsWithin } from './scope.js';
+import { countOf, inList, inTransaction, pageOf } from '../database/sql.js';
 import { listAllSites } from './sites.js';
+import { inSiteSetsWithin, saveSiteSet } from './siteSets.js';
 
 const UNFINISHED = ['queued', 'running'];
 
-/** The reports all of whose sites are in a user's whole scope. Administrators see every one. */
-function reportsWithin(db, scope) {
-  const covered = () => db('report_sites').where('reportId', db.ref('reports.id'));
-  const query = db('reports')
-    .leftJoin('sites as chosen', 'chosen.id', 'reports.siteId')
-    .select('reports.*', { siteName: 'chosen.name', siteCount: covered().count('*') });
-  if (!scope.operatorId) return query;
-  return query.whereExists(covered()).whereNotExists(covered().whereNotIn('siteId', siteIdsWithin(db, scope)));
+/** A condition for the reports all of whose sites are in a user's whole scope. Administrators see every one. */
+const visibleIn = (db, scope) => (scope.operatorId ? inSiteSetsWithin(db, scope) : {});
+
+const described = (db) =>
+  db('reports')
+    .join('users', 'users.id', 'reports.createdBy')
+    .join('site_sets', 'site_sets.id', 'reports.siteSetId')
+    .leftJoin('sites as onlySite', 'onlySite.id', 'site_sets.onlySiteId')
+    .select('reports.*', 'siteCount', { siteName: 'onlySite.name', createdByEmail: 'users.email' });
+
+export const findReport = async (db, id, scope = {}) =>
+  described(db)
+    .leftJoin('report_summaries', 'reportId', 'reports.id')
+    .where('reports.id', id)
+    .where(await visibleIn(db, scope))
+    .first('summary');
+
+export async function pageOfReports(db, scope, page) {
+  const visible = db('reports').where(await visibleIn(db, scope));
+  const { items: numbers, total } = await pageOf(visible.select('seq').orderBy('seq', 'desc'), page);
+  const onPage = inList(
+    db,
+    'reports.seq',
+    numbers.map(({ seq }) => seq),
+  );
+  return { items: await described(db).where(onPage).orderBy('reports.seq', 'desc'), total };
 }
-
-export const findReport = (db, id, scope = {}) => reportsWithin(db, scope).where('reports.id', id).first();
-
-export const pageOfReports = (db, scope, page) => pageOf(reportsWithin(db, scope).orderBy('seq', 'desc'), page);
 
 export const findReportFile = (db, reportId) => db('report_files').where({ reportId }).first();
 
-export const sitesOfReport = (db, reportId) =>
-  listAllSites(db).whereIn('id', db('report_sites').select('siteId').where({ reportId }));
+export const sitesOfReport = (db, { siteSetId }) =>
+  listAllSites(db).whereIn('id', db('site_set_members').select('siteId').where({ siteSetId }));
 
 export const countUnfinishedBy = (db, createdBy) =>
   countOf(db('reports').where({ createdBy }).whereIn('state', UNFINISHED));
 
 /** Queues a report on the sites that are in the scope now. */
 export async function insertReport(db, fields, scope) {
-  const reportId = uuid();
-  await db('reports').insert({ id: reportId, state: 'queued', ...fields });
-  const sites = await siteIdsWithin(db, scope);
-  await saveRows(
-    db,
-    'report_sites',
-    sites.map(({ id }) => ({ reportId, siteId: id })),
-  );
-  return reportId;
+  const id = uuid();
+  await db('reports').insert({ id, state: 'queued', siteSetId: await saveSiteSet(db, scope), ...fields });
+  return id;
 }
 
 // Each claim raises `attempt`, so a server whose lease was taken over can no longer change the report.
@@ -57,6 +65,7 @@ export const updateClaimed = (db, report, changes) => asClaimed(db, report).upda
 
 export const finishReport = (db, report, { summary, gzippedCsv }) =>
   inTransaction(db, async (trx) => {
-    if (!(await updateClaimed(trx, report, { state: 'ready', summary: JSON.stringify(summary) }))) return;
+    if (!(await updateClaimed(trx, report, { state: 'ready' }))) return;
+    await trx('report_summaries').insert({ reportId: report.id, summary: JSON.stringify(summary) });
     await trx('report_files').insert({ reportId: report.id, gzippedCsv: Buffer.from(gzippedCsv) });
   });

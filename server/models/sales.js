@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { v7 as uuid } from 'uuid';
 import { param, prepared } from '../database/prepared.js';
 import { inList, saveRows } from '../database/sql.js';
+import { SIMULATED_ID_PREFIX } from '../rules/sales.js';
 
 export const newestFirst = (query) => query.orderBy('sales.endedAt', 'desc').orderBy('sales.seq', 'desc');
 
@@ -48,3 +49,12 @@ export async function markVoided(db, numbers) {
       .where(inList(db, 'seq', numbers))
       .update({ status: 'voided' });
 }
+
+const outermostIds = prepared((db) => {
+  const ids = () => db('sales').where({ siteId: param('siteId') });
+  return db.first({ first: ids().min('externalId'), last: ids().max('externalId') });
+});
+
+/** Whether a site has a sale that is not the simulator's. Its ids sort together, so the two ends of the index tell. */
+export const hasRealSales = async (db, siteId) =>
+  Object.values(await outermostIds(db, { siteId })).some((id) => id !== null && !id.startsWith(SIMULATED_ID_PREFIX));

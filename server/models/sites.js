@@ -1,7 +1,7 @@
 import { v7 as uuid } from 'uuid';
 import { param, prepared } from '../database/prepared.js';
-import { countOf, inList, LockBusy } from '../database/sql.js';
-import { sortKey } from '../rules/names.js';
+import { holdLock, inList, LockBusy } from '../database/sql.js';
+import { labelKey, sortKey } from '../rules/names.js';
 import { within } from './scope.js';
 
 const rowOf = (fields) => (fields.name ? { ...fields, sortName: sortKey(fields.name) } : fields);
@@ -20,8 +20,20 @@ export const findSiteByKey = prepared((db) =>
     .first('id', 'timeZone'),
 );
 
-export const allSitesExist = async (db, ids) =>
-  (await countOf(db('sites').where(inList(db, 'id', ids)))) === ids.length;
+/** The names of those of these sites that exist, in order. */
+export const siteNames = (db, ids) =>
+  listAllSites(db)
+    .where(inList(db, 'id', ids))
+    .pluck('name');
+
+/** A site whose name differs from this one only in letter case or spacing. */
+export async function findNamesake(db, name) {
+  const alike = await db('sites').where({ sortName: sortKey(name) });
+  return alike.find((site) => labelKey(site.name) === labelKey(name));
+}
+
+/** Makes other transactions that name a site wait, so that two cannot take one name. */
+export const lockSiteNames = (trx) => holdLock(trx, 'site names');
 
 const selectForUpdate = prepared((trx) =>
   trx('sites')

@@ -13,4 +13,8 @@ export const statusSql = (db, { heartbeatCutoff, liveSaleCutoff }) =>
     { heartbeatCutoff, liveSaleCutoff },
   );
 
+/** A condition on `dispensers` joined with `sites`, by the cutoff times from `longOfflineCutoffs`. */
+export const longOfflineSql = (db, { heartbeatCutoff, longSilenceCutoff }) =>
+  db.raw('(dispensers."lastSeenAt" <= ? and sites."lastGatewayAt" >= ?)', [longSilenceCutoff, heartbeatCutoff]);
+
 export const noStatusCounts = () => Object.fromEntries(STATUSES.map((status) => [status, 0]));

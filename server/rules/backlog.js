@@ -1,3 +1,4 @@
+import { gatewayState } from './liveness.js';
 import { isPlausible, MINUTE } from './time.js';
 
 const FRESH_SALE_MS = 10 * MINUTE;
@@ -14,5 +15,6 @@ export function backlogReachedBy(events, now) {
   return ends.length > 0 && now - newest > FRESH_SALE_MS ? newest : null;
 }
 
-/** The time up to which a site's sales are known, or null if its gateway has never called. */
-export const heardUntil = (site) => site.backlogReachedAt ?? site.lastGatewayAt;
+/** While a gateway is catching up or silent, the time from which its site's sales are not known. Otherwise null. */
+export const unheardSince = ({ backlogReachedAt, lastGatewayAt }, now) =>
+  backlogReachedAt ?? (gatewayState(lastGatewayAt, now) === 'silent' ? lastGatewayAt : null);

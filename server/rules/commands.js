@@ -1,18 +1,22 @@
-import { SILENCE_LIMIT_MS } from './liveness.js';
+import { CLOCK_TOLERANCE_MS, SILENCE_LIMIT_MS } from './liveness.js';
 
 export const COMMAND_TIMEOUT_MS = 30_000;
 
 export const expiryOf = (command) => command.issuedAt + COMMAND_TIMEOUT_MS;
 
-/** A command's `state` and `doneAt` now. Nothing has to run for a command to time out. */
-export const progressOf = (command, now) =>
-  command.state === 'pending' && now > expiryOf(command)
-    ? { state: 'timed_out', doneAt: expiryOf(command) }
-    : { state: command.state, doneAt: command.doneAt };
+/** One that seems to be issued in the future is of unknown age, since the clock has been set back. */
+export const isOverdue = (command, now) =>
+  command.state === 'pending' && (now > expiryOf(command) || command.issuedAt > now + CLOCK_TOLERANCE_MS);
 
-/** Whether a heartbeat's change of lock is the pump obeying a recent command whose answer has not come. */
-export const explainsLockChange = (command, dispenser, type, now) =>
+export const timedOut = (command) => ({ state: 'timed_out', doneAt: expiryOf(command) });
+
+/** A command's `state` and `doneAt` now, whether or not its time-out has been stored yet. */
+export const progressOf = (command, now) =>
+  isOverdue(command, now) ? timedOut(command) : { state: command.state, doneAt: command.doneAt };
+
+/** Whether a heartbeat's change of lock is the pump obeying a recent command. */
+export const explainsLockChange = (command, type, now) =>
   command?.type === type &&
-  command.obeyed === null &&
-  command.issuedAt >= (dispenser.lockChangedAt ?? 0) &&
-  now <= expiryOf(command) + SILENCE_LIMIT_MS;
+  Boolean(command.obeyed ?? true) &&
+  !command.tookEffect &&
+  Math.abs(now - command.issuedAt) <= COMMAND_TIMEOUT_MS + SILENCE_LIMIT_MS;

@@ -14,6 +14,9 @@ export const SALE_FLAGS = [
 ];
 export const SALE_STATUSES = ['completed', 'voided'];
 
+/** How the `externalId` of each of the simulator's sales begins. */
+export const SIMULATED_ID_PREFIX = 'simulated-';
+
 const AMOUNT_TOLERANCE_THOUSANDTHS = 10;
 const TOTALIZER_TOLERANCE_ML = 5;
 const LARGEST_FILL_ML = 5_000_000;

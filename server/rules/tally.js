@@ -1,3 +1,4 @@
+import { entryOf } from '../entryOf.js';
 import { labelKey } from './names.js';
 import { chargedThousandths, flagsOf } from './sales.js';
 import { localClock } from './time.js';
@@ -20,12 +21,6 @@ export function addTotals(sum, more) {
 }
 
 export const sumOfTotals = (totals) => totals.reduce(addTotals, noSales());
-
-/** A Map's value for a key, which `create` makes if there is none. */
-export function entryOf(map, key, create) {
-  if (!map.has(key)) map.set(key, create());
-  return map.get(key);
-}
 
 const newDay = () => ({
   counts: { mismatches: 0, implausible: 0, refused: 0, squaredDecilitres: 0 },

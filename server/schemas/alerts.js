@@ -1,17 +1,12 @@
 import { z } from 'zod';
 import * as field from '../../validation/fields.js';
 import { ALERT_STATES, SEVERITIES, SOURCES } from '../rules/alerts.js';
-import { digits, page, siteId, wait, withDefault, yesOrNo } from './query.js';
+import { digits, limitOf, page, siteId, wait, withDefault, yesOrNo } from './query.js';
 
 const DEFAULT_LIMIT = 1000;
 const MAX_LIMIT = 10_000;
 
-const TOO_MANY = `Ask for 1 to ${MAX_LIMIT} alerts at once. Read the rest with page=2, or narrow the list by siteId, state, severity or code`;
-const limit = z.transform((asked, context) => {
-  const { data, error } = field.wholeNumber(1, MAX_LIMIT).safeParse(asked);
-  if (error) context.addIssue(TOO_MANY);
-  return data;
-});
+const limit = limitOf(MAX_LIMIT, 'Read the rest with page=2, or narrow the list by siteId, state, severity or code');
 
 // The whole text is among them, since a gateway's code may itself hold a comma.
 const codes = field.text(1000).transform((list) => [list, ...list.split(',').map((code) => code.trim())]);

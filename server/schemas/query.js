@@ -13,7 +13,13 @@ export const digits = (pattern, message) => z.string(message).trim().regex(patte
 
 export const siteId = field.optional(field.id());
 export const yesOrNo = field.optional(field.oneOf(['true', 'false']).transform((answer) => answer === 'true'));
-export const limit = field.wholeNumber(1, 100_000);
+/** A list's `limit`. One past `max` is refused with the `advice`. */
+export const limitOf = (max, advice) =>
+  z.transform((asked, context) => {
+    const { data, error } = field.wholeNumber(1, max).safeParse(asked);
+    if (error) context.addIssue(`Ask for 1 to ${max} at once. ${advice}`);
+    return data;
+  });
 export const page = withDefault(field.wholeNumber(1, 10_000_000), 1);
 const seconds = digits(/^\d{1,9}(\.\d{1,20})?$/, 'Must be a number of seconds');
 export const wait = withDefault(

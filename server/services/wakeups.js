@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { listenToServers, notifyServers } from '../database/otherServers.js';
+import { entryOf } from '../entryOf.js';
+import { tooMany } from '../errors.js';
+
+const MAX_HELD = 10_000;
+const MAX_HELD_BY_ONE_CALLER = 50;
 
 export const ALERTS = 'alerts';
 export const commandsAt = (siteId) => `commands:${siteId}`;
@@ -8,6 +13,7 @@ export const commandsAt = (siteId) => `commands:${siteId}`;
 export async function createWakeups({ db, databaseUrl, logger }) {
   const serverId = randomUUID();
   const polls = new Set();
+  const pollsByCaller = new Map();
   let closed = false;
 
   const wakeAll = () => polls.forEach((poll) => poll.wake());
@@ -20,6 +26,26 @@ export async function createWakeups({ db, databaseUrl, logger }) {
   // News may have been missed while disconnected, so every poll looks again on connecting.
   const stopListening = databaseUrl && (await listenToServers(databaseUrl, { onMessage, onConnect: wakeAll, onError }));
 
+  /** Counts a poll against the limits, and gives the function that frees its place. */
+  function admit(poll, callerId) {
+    if (poll.over) return () => {};
+    if (polls.size >= MAX_HELD)
+      throw tooMany(`This server is holding ${MAX_HELD} requests. Ask with wait=0, or try again soon.`);
+    const own = entryOf(pollsByCaller, callerId, () => new Set());
+    if (own.size >= MAX_HELD_BY_ONE_CALLER) {
+      throw tooMany(
+        `You have ${MAX_HELD_BY_ONE_CALLER} requests waiting. Keep one open at a time, or ask with wait=0.`,
+      );
+    }
+    polls.add(poll);
+    own.add(poll);
+    return () => {
+      polls.delete(poll);
+      own.delete(poll);
+      if (own.size === 0) pollsByCaller.delete(callerId);
+    };
+  }
+
   return {
     /** Call once the news is committed. */
     announce(topic) {
@@ -28,15 +54,15 @@ export async function createWakeups({ db, databaseUrl, logger }) {
     },
 
     /** Calls `look` now and on each wake-up, until it gives `items`, the time is up or the caller hangs up. */
-    async hold({ topic, seconds, response }, look) {
+    async hold({ topic, callerId, seconds, response }, look) {
       const poll = { topic, over: seconds === 0 };
+      const release = admit(poll, callerId);
       function end() {
         poll.over = true;
         poll.wake();
       }
       const timer = setTimeout(end, seconds * 1000);
       response.once('close', end);
-      polls.add(poll);
       try {
         for (let woken = false; ; woken = true) {
           // Armed before looking, so that news which lands during the look is not slept through.
@@ -48,7 +74,7 @@ export async function createWakeups({ db, databaseUrl, logger }) {
         }
       } finally {
         clearTimeout(timer);
-        polls.delete(poll);
+        release();
       }
     },
 

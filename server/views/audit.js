@@ -1,6 +1,8 @@
 import { isoTime } from '../rules/time.js';
 import { pick } from './pick.js';
 
+const NAMES_SHOWN = 8;
+
 const FIELD_NAMES = {
   timeZone: 'time zone',
   pumpNumber: 'pump number',
@@ -19,8 +21,41 @@ function valueInWords(value) {
   return (Array.isArray(value) ? value.join(', ') : String(value ?? '')) || 'none';
 }
 
-function changeInWords([field, { from, to }]) {
-  if (field === 'siteIds') return `assigned sites (now ${to.length})`;
+function someNames(names) {
+  const more = names.length - NAMES_SHOWN;
+  return names.slice(0, NAMES_SHOWN).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+// An event stored without the sites' names can give only their number.
+function sitesInWords({ to, added, removed }) {
+  if (!added) return `assigned sites (now ${to.length})`;
+  const parts = [
+    added.length > 0 && `assigned ${someNames(added)}`,
+    removed.length > 0 && `took away ${someNames(removed)}`,
+  ];
+  return parts.filter(Boolean).join('; ');
+}
+
+/** Nozzles are stored as "1 Diesel at 1.850". Only those that differ are named. */
+function nozzlesInWords({ from, to }) {
+  const byNumber = (nozzles) => new Map(nozzles.map((nozzle) => nozzle.split(/ (.*)/s)));
+  const [before, after] = [byNumber(from), byNumber(to)];
+  function inWords(number) {
+    if (!before.has(number)) return `added nozzle ${number}, ${after.get(number)}`;
+    if (!after.has(number)) return `removed nozzle ${number}, ${before.get(number)}`;
+    return `nozzle ${number} from ${before.get(number)} to ${after.get(number)}`;
+  }
+  const numbers = [...new Set([...before.keys(), ...after.keys()])].sort();
+  return numbers
+    .filter((number) => before.get(number) !== after.get(number))
+    .map(inWords)
+    .join('; ');
+}
+
+function changeInWords([field, change]) {
+  if (field === 'siteIds') return sitesInWords(change);
+  if (field === 'nozzles') return nozzlesInWords(change);
+  const { from, to } = change;
   return `${FIELD_NAMES[field] ?? field} from ${valueInWords(from)} to ${valueInWords(to)}`;
 }
 
@@ -37,12 +72,17 @@ const pump = ({ name, siteName }) => `${name} at ${siteName}`;
 
 const sites = (count) => (count === 1 ? '1 site' : `${count} sites`);
 
+function sinceThen({ superseded, overruled }) {
+  if (superseded) return '; a newer command stands';
+  return overruled ? '; its latest heartbeat says otherwise' : '';
+}
+
 const commandWords = (type) => ({
   [type]: (detail) => `Asked to ${type} ${pump(detail)}`,
   [`${type}_failed`]: (detail) => `${pump(detail)} failed to ${type}`,
+  [`${type}_timed_out`]: (detail) => `The command to ${type} ${pump(detail)} timed out with no answer`,
   [`${type}_at_site`]: (detail) => `${pump(detail)} was ${type}ed at the site`,
-  [`${type}_late`]: (detail) =>
-    `${pump(detail)} ${type}ed after the command had timed out${detail.superseded ? '; a newer command stands' : ''}`,
+  [`${type}_late`]: (detail) => `${pump(detail)} ${type}ed after the command had timed out${sinceThen(detail)}`,
 });
 
 const WORDS = {
@@ -54,7 +94,8 @@ const WORDS = {
   dispenser_create: (detail) => `Added ${pump(detail)}`,
   dispenser_edit: (detail) => edit(pump(detail), detail.changes),
   dispenser_delete: (detail) => `Deleted ${pump(detail)}`,
-  user_invite: ({ email, role }) => `Invited ${email} as an ${role === 'admin' ? 'administrator' : role}`,
+  user_invite: ({ email, role, siteNames = [] }) =>
+    `Invited ${email} as an ${role === 'admin' ? 'administrator' : role}${siteNames.length > 0 ? ` at ${someNames(siteNames)}` : ''}`,
   user_edit: ({ email, changes }) => edit(email, changes),
   user_code: ({ email }) => `Issued a sign-in code for ${email}`,
   user_password: ({ email }) => `Set a new password for ${email}`,
@@ -62,10 +103,17 @@ const WORDS = {
     `Generated ${REPORT_NAMES[type]} for ${siteName ?? sites(siteCount)}, ${from} to ${to}`,
 };
 
+function actorOf({ userEmail, action }) {
+  if (userEmail) return userEmail;
+  if (action === 'user_code') return "The server's command line";
+  return action.endsWith('_timed_out') ? 'The server' : 'The site';
+}
+
 export function auditView(event) {
   const detail = JSON.parse(event.detail);
   return {
     ...pick(event, ['id', 'userId', 'userEmail', 'action', 'targetId']),
+    actor: actorOf(event),
     detail,
     at: isoTime(event.at),
     summary: WORDS[event.action](detail),

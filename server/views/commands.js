@@ -7,7 +7,10 @@ export function commandView(command, now) {
   return {
     ...pick(command, ['id', 'dispenserId', 'type', 'reason', 'issuedBy', 'message']),
     state,
+    obeyed: command.obeyed === null ? null : Boolean(command.obeyed),
+    tookEffect: Boolean(command.tookEffect),
     issuedAt: isoTime(command.issuedAt),
+    expiresAt: isoTime(expiryOf(command)),
     doneAt: isoTime(doneAt),
   };
 }

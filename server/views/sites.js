@@ -11,7 +11,7 @@ export const siteView = (site, now) => ({
 });
 
 export const gatewaySiteView = (site, dispensers, nozzles) => ({
-  ...pick(site, ['name', 'timeZone', 'currency']),
+  ...pick(site, ['name', 'timeZone', 'currency', 'hasRealSales']),
   pumps: dispensers.map(({ id, pumpNumber, lockedFlag }) => ({
     pump: pumpNumber,
     locked: Boolean(lockedFlag),

@@ -1,7 +1,7 @@
 import Decimal from 'big.js';
 import * as fc from 'fast-check';
 import { fromHundredths, fromThousandths, toThousandths } from '../../../server/rules/decimals.js';
-import { amountOf } from '../../../server/rules/sales.js';
+import { amountCentsOf } from '../../../server/rules/sales.js';
 
 const upTo = (max) => fc.integer({ min: 0, max });
 const RUNS = { seed: 1, numRuns: 3000 };
@@ -16,7 +16,7 @@ test('every accepted decimal survives the round trip exactly', () => {
 test('an amount equals exact decimal arithmetic rounded half up', () => {
   const property = fc.property(upTo(1e8), upTo(1e10), (volume, price) => {
     const exact = new Decimal(fromThousandths(volume)).times(fromThousandths(price)).toFixed(2, Decimal.roundHalfUp);
-    expect(fromHundredths(amountOf(volume, price))).toBe(exact);
+    expect(fromHundredths(amountCentsOf(volume, price))).toBe(exact);
   });
   fc.assert(property, RUNS);
 });

@@ -2,8 +2,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { hashSync } from 'bcryptjs';
 import { DateTime } from 'luxon';
-import { openDatabase } from '../../../server/database/index.js';
-import { migrationSource } from '../../../server/migrations/index.js';
+import { migrate, openDatabase } from '../../../server/database/index.js';
 import { scratchDatabase } from './database.js';
 import { START } from './events.js';
 import { ADMIN, TestServer } from './server.js';
@@ -48,8 +47,7 @@ const DEFAULTS = {
 };
 
 /** Creates the tables of release 0.1.0 in an empty database. */
-export const createReleasedTables = (db) =>
-  db.migrate.latest({ migrationSource: { ...migrationSource(), getMigrations: async () => RELEASED_MIGRATIONS } });
+export const createReleasedTables = (db) => migrate(db, { names: RELEASED_MIGRATIONS });
 
 /** The running totals that release 0.1.0 kept of these sales and refusals, by table. */
 function totalsOf(sites, sales, refusals) {
