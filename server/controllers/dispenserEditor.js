@@ -8,8 +8,9 @@ import { nameGrades } from '../models/grades.js';
 import { nozzlesOf, replaceNozzles } from '../models/nozzles.js';
 import { keepOutages } from '../models/offlineSpells.js';
 import { latestSalesOf } from '../models/sales.js';
-import { lockSite } from '../models/sites.js';
+import { lockSite, updateSite } from '../models/sites.js';
 import { fromThousandths, toThousandths } from '../rules/decimals.js';
+import { WATCH_NOW } from '../rules/watch/habits.js';
 import { dispenserDetailView } from '../views/dispensers.js';
 import { changesTo, checkPosition, lockRecord, withTransaction } from './helpers.js';
 
@@ -72,6 +73,7 @@ export const update = withAwaitingSales(async (call) => {
   if (changes.nozzles) {
     await replaceNozzles(db, id, after);
     await nameGrades(db, site.id);
+    await updateSite(db, site.id, WATCH_NOW);
     changes.nozzles = { from: inWords(before), to: inWords(after) };
   }
   await audit(call, 'dispenser_edit', id, { name: current.name, siteName: site.name, changes });

@@ -7,6 +7,8 @@ import { hasRealSales } from '../models/sales.js';
 import { findSite, lockSite, noteGatewayCall } from '../models/sites.js';
 import { backlogReachedBy } from '../rules/backlog.js';
 import { isOverdue } from '../rules/commands.js';
+import { callingSinceAfter, clockRunAfter } from '../rules/watch/contact.js';
+import { watchScheduleAfter } from '../rules/watch/habits.js';
 import { readEvent } from '../schemas/events.js';
 import { publishAlerts } from '../services/alertFeed.js';
 import { commandsAt } from '../services/wakeups.js';
@@ -21,8 +23,16 @@ export async function postEvents(call) {
   const { db, siteId, timeZone, input, now } = call;
   const events = input.events.map((raw) => readEvent(raw, { timeZone, now }));
   async function store(trx) {
-    const outcome = await applyEvents({ db: trx, site: await lockSite(trx, siteId), now }, events);
-    await noteGatewayCall(trx, { id: siteId, now, backlogReachedAt: backlogReachedBy(events, now) });
+    const site = await lockSite(trx, siteId);
+    const outcome = await applyEvents({ db: trx, site, now }, events);
+    await noteGatewayCall(trx, {
+      id: siteId,
+      lastGatewayAt: now,
+      backlogReachedAt: backlogReachedBy(events, now),
+      callingSince: callingSinceAfter(site, events, now),
+      ...clockRunAfter(site, outcome.addedSales, now),
+      ...watchScheduleAfter(site, outcome.addedSales, now),
+    });
     return outcome;
   }
   const durable = events.some(({ type }) => !TRANSIENT_TYPES.includes(type));

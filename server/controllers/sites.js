@@ -14,6 +14,7 @@ import {
 import { siteHasSales } from '../models/totals.js';
 import { labelKey } from '../rules/names.js';
 import { currencies, timeZones } from '../rules/siteOptions.js';
+import { WATCH_NOW } from '../rules/watch/habits.js';
 import { digestOf, newGatewayKey } from '../services/secrets.js';
 import { listView } from '../views/lists.js';
 import { siteView } from '../views/sites.js';
@@ -53,7 +54,7 @@ const saveChanges = withTransaction(async (call) => {
   if (changes.currency && (await siteHasSales(db, id))) {
     throw conflict('has_sales', "A site's currency can't change once it has sales", 'currency');
   }
-  const site = await updateSite(db, id, { ...input, ...(changes.timeZone && RECOUNT_ALL) });
+  const site = await updateSite(db, id, { ...input, ...WATCH_NOW, ...(changes.timeZone && RECOUNT_ALL) });
   checkPosition(site);
   await audit(call, 'site_edit', id, { name: current.name, changes });
   return siteView(site, now);

@@ -20,8 +20,8 @@ export const inSnapshot = (db, read) => db.transaction(read, { ...dialectOf(db).
  * Runs `work` as one commit, which is synced to disk unless it need not be `durable`. After a `LockBusy` it is run
  * again. It waits without a connection, so that one stuck site cannot use up the pool.
  */
-export async function inTransaction(db, work, { durable = true } = {}) {
-  const deadline = performance.now() + LOCK_WAIT_MS;
+export async function inTransaction(db, work, { durable = true, lockWaitMs = LOCK_WAIT_MS } = {}) {
+  const deadline = performance.now() + lockWaitMs;
   for (let pauseMs = 2; ; pauseMs = Math.min(pauseMs * 1.5, LONGEST_PAUSE_MS)) {
     try {
       return await withConnection(db, (connection) => dialectOf(db).write(db, connection, work, { durable }));

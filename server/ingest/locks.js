@@ -1,6 +1,7 @@
 // The lock flag follows what the pump did, whether a command's result or a heartbeat tells of it.
 import { audit } from '../models/audit.js';
 import { findCommand, isSuperseded, latestCommandOf, timeOutCommands, updateCommand } from '../models/commands.js';
+import { insertLockSpell } from '../models/watch.js';
 import { explainsLockChange } from '../rules/commands.js';
 import { ACCEPTED, DUPLICATE, refused } from './results.js';
 
@@ -9,6 +10,8 @@ const record = (batch, dispenser, action, detail) =>
 
 /** With no `command`, the change was made at the site. */
 async function setLock({ db, change, now }, dispenser, type, command) {
+  if (dispenser.lockedFlag)
+    await insertLockSpell(db, { dispenserId: dispenser.id, startedAt: dispenser.lockChangedAt ?? now, endedAt: now });
   change(dispenser, {
     lockedFlag: type === 'lock',
     lockChangedAt: now,

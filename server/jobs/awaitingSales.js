@@ -2,7 +2,7 @@ import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { inTransaction } from '../database/sql.js';
 import { applyEvents } from '../ingest/index.js';
 import { salesAwaitingPump } from '../models/refusedSales.js';
-import { lockSite } from '../models/sites.js';
+import { lockSite, updateSite } from '../models/sites.js';
 import { readEvent } from '../schemas/events.js';
 
 /**
@@ -17,8 +17,10 @@ export async function applyAwaitingSales({ db, clock, stopping }, { siteId, pump
       ...readEvent({ ...JSON.parse(event), type: 'transaction' }, { timeZone: site.timeZone, now: receivedAt }),
       receivedAt,
     }));
-    if (retried.length > 0) await applyEvents({ db: trx, site, now: clock(), retried }, events);
-    return retried.length > 0;
+    if (retried.length === 0) return false;
+    const { addedSales } = await applyEvents({ db: trx, site, now: clock(), retried }, events);
+    await updateSite(trx, siteId, watchScheduleAfter(site, addedSales, clock()));
+    return true;
   }
 
   while (!stopping.aborted && (await inTransaction(db, step, { durable: false }))) await letRequestsRun();

@@ -54,17 +54,17 @@ function matching(query, scope, { state, severity, source, code, clearedUnseenSi
 
 export const newestAlerts = (db, scope, filters) => newestFirst(db).modify(matching, scope, filters);
 
-export const countAlerts = (db, scope, filters) => countOf(withSites(db).modify(matching, scope, filters));
+export const alertsWithin = (db, scope, filters) => withSites(db).modify(matching, scope, filters);
+
+export const countAlerts = (db, scope, filters) => countOf(alertsWithin(db, scope, filters));
 
 const openAndUnseenCounts = preparedWithin((db, scope) => {
-  const count = (filters) => withSites(db).modify(matching, scope, filters).count('*');
+  const count = (filters) => alertsWithin(db, scope, filters).count('*');
   return db.first({ open: count({ state: 'open' }), clearedUnseen: count({ clearedUnseenSince: param('since') }) });
 });
 
 /** How many alerts are `open`, and how many `clearedUnseen`. */
 export const alertCounts = (db, scope, now) => openAndUnseenCounts(db, scope, { since: clearedUnseenSince(now) });
-
-export const countOpenAlerts = (db, scope) => countAlerts(db, scope, { state: 'open' });
 
 /** The worst first, and then the newest. */
 export async function unresolvedAlertsOf(db, dispenserId) {

@@ -27,6 +27,19 @@ const withStatus = (db, now) =>
 export const findDispenser = (db, id, now) =>
   withStatus(db, now).where('dispensers.id', id).first('dispensers.*', 'sites.currency');
 
+/** A site's dispensers with their status and `lastSaleAt`, which is one look-up each in the (dispenserId, endedAt) index. */
+export function pumpsWithLastSale(db, siteId, now) {
+  const lastSaleAt = db('sales')
+    .select('endedAt')
+    .where({ 'sales.dispenserId': db.ref('dispensers.id'), status: 'completed' })
+    .orderBy('endedAt', 'desc')
+    .limit(1);
+  return withStatus(db, now)
+    .select('dispensers.*', { lastSaleAt })
+    .where('dispensers.siteId', siteId)
+    .orderBy('pumpNumber');
+}
+
 export const findPump = (db, siteId, pumpNumber) => db('dispensers').where({ siteId, pumpNumber }).first();
 
 const siteDispensers = prepared((db) =>

@@ -13,9 +13,8 @@ function firstSpellings(spellings) {
   return names;
 }
 
-/** The names of the grades on a site's nozzles, by key. */
-export const nozzleGrades = async (db, siteId) =>
-  firstSpellings((await nozzlesAt(db, siteId)).map(({ grade }) => grade));
+/** The names of the grades on rows from `nozzlesAt`, by key. */
+export const gradeNamesOn = (nozzles) => firstSpellings(nozzles.map(({ grade }) => grade));
 
 export const gradeSpellingsAt = (db, siteId) => db('site_grades').where({ siteId }).pluck('grade');
 

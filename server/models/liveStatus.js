@@ -1,54 +1,133 @@
-// The Dashboard's present: each site's dispensers by status, and the unresolved alerts. It reads no sales.
+// The Dashboard's present: each site's dispensers by status, and the alerts. It reads no sales.
 import { param, UNBOUND } from '../database/prepared.js';
-import { liveCutoffs } from '../rules/liveness.js';
-import { countOpenAlerts, newestAlerts } from './alerts.js';
+import { together } from '../database/sql.js';
+import { clearedUnseenSince } from '../rules/alerts.js';
+import { liveCutoffs, longOfflineCutoffs } from '../rules/liveness.js';
+import { sumOf } from '../rules/sums.js';
+import { NOTICED_CODES } from '../rules/watch/findings.js';
+import { alertsWithin, newestAlerts } from './alerts.js';
 import { preparedWithin, within } from './scope.js';
-import { noStatusCounts, statusSql } from './status.js';
+import { longOfflineSql, statusSql } from './status.js';
 
 const NEWEST_ALERTS = 5;
-const CUTOFFS = { heartbeatCutoff: param('heartbeatCutoff'), liveSaleCutoff: param('liveSaleCutoff') };
+const CUTOFFS = Object.fromEntries(
+  ['heartbeatCutoff', 'liveSaleCutoff', 'longSilenceCutoff'].map((name) => [name, param(name)]),
+);
+
+// The kinds of problem that alerts make, as filters for the list of alerts.
+const ALERT_KINDS = {
+  critical: { state: 'open', severity: 'critical' },
+  fault: { state: 'acknowledged', severity: 'critical' },
+  cleared: { clearedUnseenSince: param('since') },
+  noticed: { state: 'open', source: 'server', code: NOTICED_CODES },
+};
+const COUNTED_ALERTS = { ...ALERT_KINDS, open: { state: 'open' }, warning: { severity: 'warning' } };
+
+const dispensersWithin = (db, scope) =>
+  db('dispensers').join('sites', 'sites.id', 'dispensers.siteId').modify(within, scope);
 
 const sitesWithin = preparedWithin((db, scope) =>
-  db('sites').select('id', 'name', 'currency', 'timeZone', 'lastGatewayAt').modify(within, scope).orderBy('id'),
-);
-
-const statusGroups = preparedWithin((db, scope) =>
-  db('dispensers')
-    .join('sites', 'sites.id', 'dispensers.siteId')
-    .select('siteId', { status: statusSql(db, CUTOFFS) })
-    .count({ dispensers: '*', faulty: db.raw('nullif("unresolvedCritical", 0)') })
-    .sum({ openCritical: 'openCritical', unresolvedCritical: 'unresolvedCritical' })
+  db('sites')
+    .select('id', 'name', 'sortName', 'currency', 'timeZone', 'lastGatewayAt', 'backlogReachedAt')
+    .select({
+      dispensers: db('dispensers')
+        .count('*')
+        .where({ siteId: db.ref('sites.id') }),
+    })
     .modify(within, scope)
-    .groupBy('siteId', 'status'),
+    .orderBy('id'),
 );
 
-const newestCritical = preparedWithin((db, scope) =>
-  newestAlerts(db, scope, { state: param('state'), severity: 'critical' }).first(),
+// Most dispensers are idle with no fault. Leaving those out spares the database sorting them into groups.
+const busyOrTroubled = preparedWithin((db, scope) =>
+  dispensersWithin(db, scope)
+    .select('siteId', { status: statusSql(db, CUTOFFS) })
+    .count({ dispensers: '*', heard: 'lastSeenAt', faulty: db.raw('nullif("unresolvedCritical", 0)') })
+    .count({ longOffline: db.raw('nullif(?, false)', [longOfflineSql(db, CUTOFFS)]) })
+    .whereRaw(`(? <> 'idle' or "unresolvedCritical" > 0)`, [statusSql(db, CUTOFFS)])
+    .groupBy('status', 'siteId'),
+);
+
+const alertCountsBySite = preparedWithin((db, scope) =>
+  db.unionAll(
+    Object.entries(COUNTED_ALERTS).map(([kind, filters]) =>
+      alertsWithin(db, scope, filters)
+        .select('siteId', db.raw(`'${kind}' as kind`))
+        .count({ count: '*' })
+        .groupBy('siteId'),
+    ),
+  ),
 );
 
 const newestOpen = preparedWithin((db, scope) =>
   newestAlerts(db, scope, { state: 'open' }).limit(NEWEST_ALERTS, UNBOUND),
 );
 
-/** In each of `sites`, `counts` has the dispensers by status, and `faulty` those with an unresolved critical alert. */
+const newestOfKind = Object.entries(ALERT_KINDS).map(([kind, filters]) => [
+  kind,
+  preparedWithin((db, scope) => newestAlerts(db, scope, filters).first()),
+]);
+
+const latestLongOffline = preparedWithin((db, scope) =>
+  dispensersWithin(db, scope)
+    .where(longOfflineSql(db, CUTOFFS))
+    .orderBy([{ column: 'lastSeenAt', order: 'desc' }, 'dispensers.id'])
+    .first('siteId', {
+      siteName: 'sites.name',
+      dispenserId: 'dispensers.id',
+      dispenserName: 'dispensers.name',
+      since: 'lastSeenAt',
+    }),
+);
+
+function addCounts(sites, statusGroups, alertGroups) {
+  const byId = new Map();
+  for (const site of sites) {
+    site.counts = { fueling: 0, idle: site.dispensers, offline: 0, locked: 0, alert: 0 };
+    site.alerts = { critical: 0, fault: 0, cleared: 0, noticed: 0, open: 0, warning: 0 };
+    byId.set(site.id, Object.assign(site, { faultyInService: 0, longOffline: 0, neverHeard: 0 }));
+  }
+  for (const { siteId, status, dispensers, heard, faulty, longOffline } of statusGroups) {
+    const site = byId.get(siteId);
+    site.counts.idle -= dispensers;
+    site.counts[status] += dispensers;
+    site.longOffline += longOffline;
+    site.neverHeard += dispensers - heard;
+    if (status === 'idle' || status === 'fueling') site.faultyInService += faulty;
+  }
+  for (const { siteId, kind, count } of alertGroups) byId.get(siteId).alerts[kind] = count;
+}
+
+/** The newest alert or dispenser behind each kind of problem that the sites have. */
+async function readExamples(db, scope, sites, now) {
+  const examples = {};
+  for (const [kind, findNewest] of newestOfKind) {
+    if (sumOf(sites, ({ alerts }) => alerts[kind]) === 0) continue;
+    const alert = await findNewest(db, scope, kind === 'cleared' ? { since: clearedUnseenSince(now) } : {});
+    examples[kind] = { ...alert, since: alert.raisedAt };
+  }
+  if (sites.some(({ longOffline }) => longOffline > 0))
+    examples.long_offline = await latestLongOffline(db, scope, longOfflineCutoffs(now));
+  return examples;
+}
+
+/** Each of `sites` has its dispensers' `counts` by status, and its `alerts` counted by kind. */
 export async function readLiveStatus(db, scope, now) {
-  const sites = new Map();
-  for (const site of await sitesWithin(db, scope)) {
-    const counts = { counts: noStatusCounts(), faulty: noStatusCounts(), openCritical: 0, unresolvedCritical: 0 };
-    sites.set(site.id, Object.assign(site, counts));
-  }
-  for (const group of await statusGroups(db, scope, liveCutoffs(now))) {
-    const site = sites.get(group.siteId);
-    site.counts[group.status] = group.dispensers;
-    site.faulty[group.status] = group.faulty;
-    site.openCritical += group.openCritical;
-    site.unresolvedCritical += group.unresolvedCritical;
-  }
-  return {
-    sites: [...sites.values()],
-    newestOpenCritical: await newestCritical(db, scope, { state: 'open' }),
-    newestFault: await newestCritical(db, scope, { state: 'acknowledged' }),
-    alerts: await newestOpen(db, scope),
-    openAlerts: await countOpenAlerts(db, scope),
-  };
+  const [sites, statusGroups, alertGroups, alerts] = await together(db, [
+    () => sitesWithin(db, scope),
+    () => busyOrTroubled(db, scope, { ...liveCutoffs(now), ...longOfflineCutoffs(now) }),
+    () => alertCountsBySite(db, scope, { since: clearedUnseenSince(now) }),
+    () => newestOpen(db, scope),
+  ]);
+  addCounts(sites, statusGroups, alertGroups);
+  return { sites, alerts, examples: await readExamples(db, scope, sites, now) };
+}
+
+/** The open critical alerts at a user's other sites: their `count`, and the newest. Null if there are none. */
+export async function readCriticalElsewhere(db, scope, siteId) {
+  const elsewhere = (query) => query.whereNot('alerts.siteId', siteId);
+  const [{ count }] = await elsewhere(alertsWithin(db, scope, ALERT_KINDS.critical)).count({ count: '*' });
+  if (count === 0) return null;
+  const newest = await elsewhere(newestAlerts(db, scope, ALERT_KINDS.critical)).first();
+  return { ...newest, count, since: newest.raisedAt };
 }

@@ -1,17 +1,33 @@
-import { inList } from '../database/sql.js';
+import { saveRows } from '../database/sql.js';
 import { DAY, localClock } from '../rules/time.js';
 
 /** The millilitres that no sale explains on a date at each site, by site id. A site with none is left out. */
-export async function unrecordedMlBySite(db, { siteIds, date }) {
+export async function unrecordedMlBySite(db, date) {
   // Gaps are rare, so they are dated here, and follow a site whose time zone is corrected.
   const gaps = await db('meter_gaps')
     .join('sites', 'sites.id', 'meter_gaps.siteId')
-    .select('siteId', 'timeZone', 'at', 'fromMl', 'toMl')
-    .whereBetween('at', [Date.parse(date) - DAY, Date.parse(date) + 2 * DAY])
-    .where(inList(db, 'siteId', siteIds));
+    .select('siteId', 'timeZone', 'at', 'missingMl')
+    .whereBetween('at', [Date.parse(date) - DAY, Date.parse(date) + 2 * DAY]);
   const bySite = new Map();
-  for (const { siteId, timeZone, at, fromMl, toMl } of gaps) {
-    if (localClock(timeZone, at).date === date) bySite.set(siteId, (bySite.get(siteId) ?? 0) + toMl - fromMl);
+  for (const { siteId, timeZone, at, missingMl } of gaps) {
+    if (localClock(timeZone, at).date === date) bySite.set(siteId, (bySite.get(siteId) ?? 0) + missingMl);
   }
   return bySite;
+}
+
+/** Makes those of `gaps` that are dated from `since` on the site's gaps of that time. */
+export async function replaceMeterGaps(trx, siteId, gaps, since) {
+  const rows = gaps.map(({ dispenserId, nozzleNumber, at, missingMl }) => ({
+    siteId,
+    dispenserId,
+    nozzleNumber,
+    at,
+    missingMl,
+  }));
+  await trx('meter_gaps').where({ siteId }).where('at', '>=', since).delete();
+  await saveRows(
+    trx,
+    'meter_gaps',
+    rows.filter(({ at }) => at >= since),
+  );
 }

@@ -50,10 +50,15 @@ export async function lockSite(trx, id) {
   return site;
 }
 
+const SET_BY_EACH_BATCH = [
+  ...['lastGatewayAt', 'backlogReachedAt', 'callingSince', 'salesUntilWatch', 'watchAgainAt', 'oldestNewSaleAt'],
+  ...['clockOffsetMs', 'clockOffSince', 'clockOffUntil', 'clockOffBatches'],
+];
+
 export const noteGatewayCall = prepared((trx) =>
   trx('sites')
     .where({ id: param('id') })
-    .update({ lastGatewayAt: param('now'), backlogReachedAt: param('backlogReachedAt') }),
+    .update(Object.fromEntries(SET_BY_EACH_BATCH.map((column) => [column, param(column)]))),
 );
 
 export async function insertSite(db, fields) {

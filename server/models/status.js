@@ -1,5 +1,4 @@
 // A dispenser's status, as SQL. Lists, filters, counts and commands all use this one expression.
-import { STATUSES } from '../rules/liveness.js';
 
 /** The status of a row of `dispensers`, by the cutoff times from `liveCutoffs`. */
 export const statusSql = (db, { heartbeatCutoff, liveSaleCutoff }) =>
@@ -16,5 +15,3 @@ export const statusSql = (db, { heartbeatCutoff, liveSaleCutoff }) =>
 /** A condition on `dispensers` joined with `sites`, by the cutoff times from `longOfflineCutoffs`. */
 export const longOfflineSql = (db, { heartbeatCutoff, longSilenceCutoff }) =>
   db.raw('(dispensers."lastSeenAt" <= ? and sites."lastGatewayAt" >= ?)', [longSilenceCutoff, heartbeatCutoff]);
-
-export const noStatusCounts = () => Object.fromEntries(STATUSES.map((status) => [status, 0]));

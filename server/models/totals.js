@@ -1,6 +1,7 @@
 // The running totals that spare every reader a scan of the sales. Writers hold the site's lock.
 import { param, prepared } from '../database/prepared.js';
 import { inList, saveRows, together } from '../database/sql.js';
+import { entryOf } from '../entryOf.js';
 import { addHours, noHours, sumOfTotals } from '../rules/tally.js';
 import { nameGrades } from './grades.js';
 
@@ -65,13 +66,15 @@ function dayRows({ site: { id: siteId }, days }, [siteDays, gradeDays, breakdown
   return rows;
 }
 
-/** Adds up days' `listed` for each value of a column. */
-function allTimeRows(rows, column) {
-  const sums = new Map();
-  for (const { siteId, listed, [column]: value } of rows) {
-    sums.set(value, { siteId, [column]: value, listed: listed + (sums.get(value)?.listed ?? 0) });
+/** How many more sales a tally lists of each grade and flag, over all of its days. */
+function allTimeRows({ site: { id: siteId }, days }) {
+  const [byGrade, byFlag] = [new Map(), new Map()];
+  for (const { grades, flags } of days.values()) {
+    for (const [grade, { listed }] of grades)
+      entryOf(byGrade, grade, () => ({ siteId, grade, listed: 0 })).listed += listed;
+    for (const [flag, listed] of flags) entryOf(byFlag, flag, () => ({ siteId, flag, listed: 0 })).listed += listed;
   }
-  return [...sums.values()];
+  return { site_grades: [...byGrade.values()], site_flags: [...byFlag.values()] };
 }
 
 const saveTables = (trx, rowsByTable) =>
@@ -104,11 +107,7 @@ export async function applyTally(trx, tally) {
     )
   ).map(byDateAndGrade);
   const rows = dayRows(tally, stored);
-  await saveTables(trx, {
-    ...rows,
-    site_grades: allTimeRows(rows.grade_days, 'grade'),
-    site_flags: allTimeRows(rows.flag_days, 'flag'),
-  });
+  await saveTables(trx, { ...rows, ...allTimeRows(tally) });
 
   const [, storedGrades] = stored;
   const mayHaveNewGrade = rows.grade_days.some(({ date, grade }) => !storedGrades.has(date + grade));

@@ -7,6 +7,7 @@
 // and after the commit, `if (notify) await publishAlerts(services)`.
 import { v7 as uuid } from 'uuid';
 import { DAY, MINUTE } from './time.js';
+import { SILENCE_CODES } from './watch/findings.js';
 
 /** Mildest first. */
 export const SEVERITIES = ['info', 'warning', 'critical'];
@@ -22,16 +23,13 @@ const CLEARED_UNSEEN_MS = 7 * DAY;
 /** A `notifyAt` that is due whatever the clock says. */
 export const AT_ONCE = 0;
 
-// These are only warnings, but while they last no critical alert can arrive from there.
-const SILENCE_CODES = ['GATEWAY_SILENT', 'PUMP_OFFLINE'];
-
 const OPEN = { state: 'open', resolvedAt: null, clearedUnseenAt: null, clearsAt: null, ackAfterClearing: false };
 
 export const clearedUnseenSince = (now) => now - CLEARED_UNSEEN_MS;
 
 export const isClearedUnseen = (alert) => alert.clearedUnseenAt !== null;
 
-/** Whether it is worth reaching someone who is not looking at the app. */
+/** Whether it is worth reaching someone who is not looking at the app. No critical alert can arrive during a silence. */
 export const isUrgent = ({ severity, source, code }) =>
   severity === 'critical' || (source === 'server' && SILENCE_CODES.includes(code));
 

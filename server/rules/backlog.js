@@ -1,7 +1,7 @@
 import { gatewayState } from './liveness.js';
 import { isPlausible, MINUTE } from './time.js';
 
-const FRESH_SALE_MS = 10 * MINUTE;
+export const isFresh = (endedAt, receivedAt) => receivedAt - endedAt <= 10 * MINUTE;
 
 /**
  * How far a gateway has got with its backlog: the end of the batch's newest sale, if that is over 10 minutes old.
@@ -12,7 +12,7 @@ export function backlogReachedBy(events, now) {
     .filter(({ type }) => type === 'transaction')
     .map(({ endedAt }) => (isPlausible(endedAt, now) ? endedAt : now));
   const newest = Math.max(...ends);
-  return ends.length > 0 && now - newest > FRESH_SALE_MS ? newest : null;
+  return ends.length > 0 && !isFresh(newest, now) ? newest : null;
 }
 
 /** While a gateway is catching up or silent, the time from which its site's sales are not known. Otherwise null. */

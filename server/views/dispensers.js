@@ -1,12 +1,13 @@
 import { fromHundredths, fromThousandths } from '../rules/decimals.js';
 import { hasLiveSale } from '../rules/liveness.js';
 import { isoTime } from '../rules/time.js';
+import { nozzleKey } from '../rules/watch/findings.js';
 import { alertView } from './alerts.js';
 import { commandView } from './commands.js';
 import { transactionView } from './transactions.js';
 
 /** Who locked a pump, when and why. A lock made at the site has no user and no reason. */
-const lockView = ({ lockChangedAt, lockChangedAtSite, lockedByEmail, lockReason }) => ({
+export const lockView = ({ lockChangedAt, lockChangedAtSite, lockedByEmail, lockReason }) => ({
   at: isoTime(lockChangedAt),
   atSite: Boolean(lockChangedAtSite),
   byEmail: lockedByEmail,
@@ -35,15 +36,24 @@ export function dispenserView(dispenser, now) {
   };
 }
 
-const nozzleView = ({ id, number, grade, unitPrice, totalizer }) => ({
-  id,
-  number,
-  grade,
-  unitPrice: fromThousandths(unitPrice),
-  totalizer: fromThousandths(totalizer),
-});
+const litresPerMinute = (ml) => (ml ? Math.round(ml / 100) / 10 : null);
 
-export function dispenserDetailView({ dispenser, nozzles, command, alerts, sales }, now) {
+function nozzleView({ id, dispenserId, number, grade, unitPrice, totalizer, lastSoldAt, lastSoldPrice }, flows) {
+  const { recent, usual } = flows[nozzleKey({ dispenserId, nozzleNumber: number })] ?? {};
+  return {
+    id,
+    number,
+    grade,
+    unitPrice: fromThousandths(unitPrice),
+    totalizer: fromThousandths(totalizer),
+    lastSaleAt: isoTime(lastSoldAt),
+    lastUnitPrice: fromThousandths(lastSoldPrice),
+    flow: litresPerMinute(recent),
+    usualFlow: litresPerMinute(usual),
+  };
+}
+
+export function dispenserDetailView({ dispenser, nozzles, flows, command, alerts, sales }, now) {
   const listed = dispenserView(dispenser, now);
   const sale = {
     nozzle: dispenser.saleNozzle,
@@ -55,8 +65,9 @@ export function dispenserDetailView({ dispenser, nozzles, command, alerts, sales
   return {
     ...listed,
     currency: dispenser.currency,
-    nozzles: nozzles.map(nozzleView),
+    nozzles: nozzles.map((nozzle) => nozzleView(nozzle, flows)),
     sale: hasLiveSale(dispenser, now) ? sale : null,
+    lockChangedAt: isoTime(dispenser.lockChangedAt),
     lockChangedAtSite: Boolean(dispenser.lockChangedAtSite),
     command: command ? commandView(command, now) : null,
     alerts: alerts.map(alertView),

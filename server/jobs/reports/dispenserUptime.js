@@ -12,7 +12,7 @@ export async function* dispenserUptime({ db, sites, from, to, now }) {
   const measured = [];
   const overall = { periodMs: 0, offlineMs: 0, unwatchedMs: 0 };
 
-  yield [['Site', 'Dispenser', 'Pump', 'Period (s)', 'Offline (s)', 'Uptime (%)', 'Not watched (s)']];
+  yield [['Site', 'Dispenser', 'Pump', 'Period (s)', 'Offline (s)', 'Uptime (%)']];
   for (const site of sites) {
     const span = spanOfDays(site.timeZone, from, to);
     const rows = [];
@@ -25,15 +25,7 @@ export async function* dispenserUptime({ db, sites, from, to, now }) {
       overall.periodMs += periodMs;
       overall.offlineMs += offlineMs;
       measured.push({ name: dispenser.name, siteName: site.name, uptime });
-      rows.push([
-        site.name,
-        dispenser.name,
-        dispenser.pumpNumber,
-        seconds(periodMs),
-        seconds(offlineMs),
-        uptime,
-        seconds(unwatchedMs),
-      ]);
+      rows.push([site.name, dispenser.name, dispenser.pumpNumber, seconds(periodMs), seconds(offlineMs), uptime]);
     }
     yield rows;
   }
