@@ -46,7 +46,7 @@ export async function startServer(settings = {}) {
   async function stop() {
     stopper.abort();
     await Promise.all([http?.close(), services.wakeups?.close(), services.reportRunner?.close(), scheduler?.close()]);
-    await Promise.all([services.passwords.close(), services.serverRun?.close()]);
+    await Promise.all([services.mailRunner?.close(), services.passwords.close(), services.serverRun?.close()]);
     await db.destroy();
     releaseFolder?.();
   }
@@ -60,6 +60,8 @@ export async function startServer(settings = {}) {
     services.tokens = createTokens(await readSigningSecret(db));
     services.wakeups = await createWakeups({ db, databaseUrl, logger });
     services.reportRunner = startReportRunner({ db, location, clock, logger });
+    services.mailRunner = settings.mail && (await startMailRunner(services, settings.mail));
+
     // The port is taken first: a start that fails on a busy one must not use up the password that is shown once.
     const serve = async () => (http = await listen(createApp(services, settings), { host, port }));
     services.ready = serve().then(() => createFirstAdmin(services, settings.admin));

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import * as field from '../../validation/fields.js';
+import { DAY } from '../rules/time.js';
+import { createClient } from '../simulator/apiClient.js';
+import { readFault } from '../simulator/plantedFaults.js';
 import { createSimulator } from '../simulator/simulator.js';
 import { explain } from './explain.js';
 import { askedToStop } from './lifecycle.js';
@@ -15,7 +18,14 @@ const optionRules = z.object({
     .regex(/^[!-~]+$/, 'Paste the key that Sites Admin showed'),
   seed: field.wholeNumber(0, 1_000_000_000),
   silent: field.flag.optional(),
+  days: field.wholeNumber(0, 60),
+  fault: z.array(z.string()).default([]),
 });
+
+const MOST_TOLD = 200;
+
+// The server must have heard a pump or a gateway before it can miss it.
+const FAULTS_BEGIN_AFTER_MS = 10_000;
 
 const NEWS = {
   transaction: ({ pump, volume, grade, amount }) => `Pump ${pump} sold ${volume} L of ${grade} for ${amount}`,
@@ -36,6 +46,7 @@ function createNarrator() {
     onStep({ site, sent }) {
       const pumps = site.pumps.map(({ pump, nozzles }) => `pump ${pump}${nozzles.length > 0 ? '' : ' (no nozzles)'}`);
       enter(`Simulating ${site.name}: ${pumps.join(', ') || 'waiting for its first dispenser'}`);
+      if (sent.length > MOST_TOLD) return console.log(`Sent ${sent.length} queued events`);
       for (const { event, status, reason } of sent) {
         if (status === 'refused') console.log(`The server refused a ${event.type}: ${reason}`);
         else if (event.type in NEWS) console.log(NEWS[event.type](event));
@@ -45,7 +56,10 @@ function createNarrator() {
 }
 
 export default async function simulate(options) {
-  const simulator = createSimulator(check(optionRules, options, '--'));
+  const { days, fault: faults, ...settings } = check(optionRules, options, '--');
+  const simulator = createSimulator({ ...settings, since: Date.now() - days * DAY });
+  const site = faults.length > 0 && (await createClient(settings.url, settings.key).get('/gateway/site'));
+  for (const fault of faults) simulator.plant(readFault(fault, site), Date.now() + FAULTS_BEGIN_AFTER_MS);
   askedToStop().then(simulator.stop);
   await simulator.run(createNarrator());
 }

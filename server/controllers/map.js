@@ -2,6 +2,8 @@ import { listClusters } from '../models/map.js';
 import { scopeOf } from '../models/scope.js';
 import { listView } from '../views/lists.js';
 import { clusterView } from '../views/map.js';
+import { withSnapshot } from './helpers.js';
 
-export const show = async ({ db, user, now }) =>
-  listView(await listClusters(db, await scopeOf(db, user), now), clusterView);
+export const show = withSnapshot(async ({ db, user, now }) =>
+  listView(await listClusters(db, await scopeOf(db, user), now), clusterView),
+);

@@ -5,6 +5,8 @@ import { withTransaction } from './helpers.js';
 
 export const show = async ({ db, user }) => userView(await findUserWithSites(db, user.id));
 
+export const showMail = ({ mailRunner }) => ({ available: Boolean(mailRunner) });
+
 export const update = withTransaction(async ({ db, user, input }) => {
   const current = await lockUser(db, user.id);
   const alertPrefs = JSON.stringify({ ...JSON.parse(current.alertPrefs), ...input.alertPrefs });

@@ -3,6 +3,7 @@ import { inTransaction } from '../database/sql.js';
 import { applyEvents } from '../ingest/index.js';
 import { salesAwaitingPump } from '../models/refusedSales.js';
 import { lockSite, updateSite } from '../models/sites.js';
+import { watchScheduleAfter } from '../rules/watch/habits.js';
 import { readEvent } from '../schemas/events.js';
 
 /**

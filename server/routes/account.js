@@ -11,6 +11,7 @@ export default [
   route('POST /auth/forgot', anyone, auth.forgot, forms.forgotForm),
   route('POST /auth/redeem', anyone, auth.redeem, forms.redeemForm),
   route('GET /me', staff, me.show),
+  route('GET /me/mail', staff, me.showMail),
   route('PATCH /me', staff, me.update, preferences),
   route('POST /me/password', staff, auth.changePassword, forms.passwordForm),
   route('POST /me/device-tokens', staff, me.registerDevice, deviceToken),

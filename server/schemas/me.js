@@ -4,6 +4,7 @@ import { SEVERITIES } from '../rules/alerts.js';
 
 export const preferences = z.object({
   theme: field.oneOf(['light', 'dark', 'system']).optional(),
+  mailAlerts: field.flag.optional(),
   alertPrefs: z
     .object(Object.fromEntries(SEVERITIES.map((name) => [name, field.flag.optional()])), 'Must be an object of toggles')
     .optional(),

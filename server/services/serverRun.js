@@ -4,7 +4,7 @@ import { MINUTE } from '../rules/time.js';
 import { loggable } from './logging.js';
 
 /** Two marks further apart than this are not one stretch of the clock. */
-const LONGEST_STEP_MS = MINUTE;
+const LONGEST_STEP_MS = 1.5 * MINUTE;
 
 /** Keeps the record of when this server was running, so that its own absence is not blamed on pumps and gateways. */
 export async function startServerRun({ db, clock, logger }) {

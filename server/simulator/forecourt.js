@@ -1,4 +1,5 @@
 import { createChance } from './chance.js';
+import { PLANTED_FAULTS } from './plantedFaults.js';
 import { FAULTS, Pump } from './pump.js';
 import { createTraffic } from './traffic.js';
 
@@ -66,14 +67,19 @@ export function createForecourt({ seed, since, litresPerPump, incidents, record 
 
   const find = (number) => pumps.find((pump) => pump.number === number);
 
-  return {
+  const forecourt = {
     pump: find,
+    dryGrades: new Set(),
+    clockOffsetMs: 0,
+    cutOff: false,
+
+    plant: ({ kind, subject }, time) => plan(time, () => PLANTED_FAULTS[kind](forecourt, subject)),
 
     /** Takes on the site's dispensers, nozzles and prices, keeping the state of the pumps that it already has. */
     equip(site) {
       timeZone = site.timeZone;
       pumps = site.pumps.map((listed) =>
-        Object.assign(find(listed.pump) ?? new Pump(listed, chance), { nozzles: listed.nozzles }),
+        Object.assign(find(listed.pump) ?? new Pump(listed, chance, forecourt), { nozzles: listed.nozzles }),
       );
     },
 
@@ -86,4 +92,5 @@ export function createForecourt({ seed, since, litresPerPump, incidents, record 
 
     report: (now) => pumps.flatMap((pump) => pump.report(now)),
   };
+  return forecourt;
 }

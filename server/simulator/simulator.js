@@ -5,7 +5,12 @@ import { createForecourt } from './forecourt.js';
 const BATCH_SIZE = 1000;
 const STEP_SECONDS = 2;
 
-const mayPass = ({ status }) => status === undefined || status === 429 || status >= 500;
+const mayPass = ({ status, final }) => !final && (status === undefined || status === 429 || status >= 500);
+
+function checkIsTrialSite({ name, hasRealSales }) {
+  const message = `${name} has real sales, and made-up ones could never be removed. Use a trial site.`;
+  if (hasRealSales) throw Object.assign(new Error(message), { final: true });
+}
 
 /**
  * A site's gateway with simulated pumps behind it. It learns the site's dispensers and prices from the server, and
@@ -83,12 +88,13 @@ export function createSimulator({
      */
     async step({ wait = 0 } = {}) {
       const site = await api.get('/gateway/site');
+      checkIsTrialSite(site);
       const commands = simulator.silent ? [] : (await api.get(`/gateway/commands?wait=${wait}`)).items;
       const time = now();
       forecourt.equip({ ...site, pumps: site.pumps.filter(({ pump }) => pumps?.includes(pump) ?? true) });
       forecourt.advanceTo(time);
       if (!simulator.silent) commands.forEach(obey);
-      return { site, sent: await deliver(time) };
+      return { site, sent: forecourt.cutOff ? [] : await deliver(time) };
     },
 
     /** Steps every two seconds, and at once on a command, until `stop()`. Rejects if the server refuses the key. */
@@ -98,6 +104,9 @@ export function createSimulator({
       stopping.abort();
       await Promise.allSettled([running]);
     },
+
+    /** Plants one of `PLANTED_FAULTS`, as `{ kind, subject }`, from the time `at` on. */
+    plant: (fault, at = now()) => forecourt.plant(fault, at),
 
     // These act on a pump known from an earlier step, and reach the server with the next.
     raise: (pump, code, at = now()) => void outbox.push(forecourt.pump(pump).raise(code, at)),

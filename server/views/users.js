@@ -6,6 +6,7 @@ export const userView = (user) => ({
   canControl: Boolean(user.canControl),
   disabled: Boolean(user.disabled),
   alertPrefs: JSON.parse(user.alertPrefs),
+  mailAlerts: Boolean(user.mailAlerts),
   createdAt: isoTime(user.createdAt),
   invited: user.passwordHash === null,
   resetRequestedAt: isoTime(user.resetRequestedAt),

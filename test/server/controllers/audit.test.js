@@ -1,3 +1,4 @@
+import { issueAdminCode } from '../../../server/services/administrators.js';
 import { START } from '../support/events.js';
 import { ADMIN, NOZZLES, PASSWORD, testServer } from '../support/server.js';
 
@@ -25,16 +26,32 @@ test('each edit is told in words, newest first, and one that changes nothing is 
     'Generated a sales summary for Quay, 2026-06-10 to 2026-06-10',
     'Disabled operator@example.com: control permission from off to on',
     'Set a new password for operator@example.com',
-    'Invited operator@example.com as an operator',
+    'Invited operator@example.com as an operator at Quay',
     'Deleted Pump 1 at Quay',
     'Asked to unlock Pump 1 at Quay',
-    'Changed Pump 1 at Quay: nozzles from 1 Diesel at 1.850, 2 Unleaded at 1.950 to 1 Diesel at 2.000',
+    'Changed Pump 1 at Quay: nozzle 1 from Diesel at 1.850 to Diesel at 2.000; removed nozzle 2, Unleaded at 1.950',
     'Changed site Harbour Road: name from Harbour Road to Quay',
     'Added Pump 1 at Harbour Road',
     'Issued a gateway key for Harbour Road',
     'Created site Harbour Road',
   ]);
   expect(await server.admin.get('/audit', { page: 2 })).toEqual({ items: [], total: 12 });
+});
+
+test('sites are named, and a row keeps the email that its user had then', async () => {
+  const [quay, mill] = [await server.addSite({ name: 'Quay' }), await server.addSite({ name: 'Mill' })];
+  const user = await server.addUser([quay], { email: 'before@example.com' });
+  await server.admin.patch(`/users/${user.id}`, { siteIds: [mill.id] });
+  await server.admin.patch(`/users/${user.id}`, { email: 'after@example.com' });
+  expect((await server.admin.get('/audit')).items.slice(1, 3)).toMatchObject([
+    { summary: 'Changed before@example.com: assigned Mill; took away Quay' },
+    { action: 'user_password', userEmail: 'before@example.com', actor: 'before@example.com' },
+  ]);
+});
+
+test('a reset from the command line is credited to it', async () => {
+  await issueAdminCode(server.db, ADMIN.email, server.time);
+  expect((await server.admin.get('/audit')).items[0].actor).toBe("The server's command line");
 });
 
 async function withoutAuditTable(action) {

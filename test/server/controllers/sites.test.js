@@ -79,6 +79,7 @@ test("a new gateway key stops the old one, and reads the site's set-up", async (
   const { key } = await server.admin.post(`/sites/${site.id}/gateway-key`);
   expect(await site.gateway.status('POST /gateway/events', { events: [] })).toBe(401);
   expect(await clientOf(server, key).get('/gateway/site')).toEqual({
+    hasRealSales: false,
     name: 'Harbour Road',
     timeZone: 'UTC',
     currency: 'EUR',

@@ -159,6 +159,8 @@ test('a transaction has all its details, with site-local times', async () => {
     startedAt: secondsIn(-60),
     endedAt: START,
     sentEndedAt: null,
+    localSentEndedAt: null,
+    unreadFields: [],
     localStartedAt: '2026-06-10T19:59:00.000+07:00',
     localEndedAt: '2026-06-10T20:00:00.000+07:00',
     paymentMethod: 'card',

@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
+import { applyEvents } from '../../../server/ingest/index.js';
+import { lockSite } from '../../../server/models/sites.js';
+import { readEvent } from '../../../server/schemas/events.js';
 import { startServer } from '../../../server/start.js';
 import { clientOf, expectHeld, inParallel, promptly, refusalOf } from '../support/client.js';
 import { onPostgres, scratchDatabase } from '../support/database.js';
@@ -85,11 +88,40 @@ async function relayTo(databaseUrl) {
 
   test("wake each other's held polls", expectPollsWoken);
 
+  test('let every other site and reader carry on while one is frozen in mid-batch', async () => {
+    const other = await server.addSite();
+    const frozen = await second.db.transaction();
+    const events = [sale(), alert()].map((raw) => readEvent(raw, { timeZone: 'UTC', now: server.time }));
+    await applyEvents({ db: frozen, site: await lockSite(frozen, site.id), now: server.time }, events);
+
+    const waiting = inParallel(30, () => site.send(sale()));
+    await expectHeld(waiting);
+    expect(await promptly(other.send(sale(), alert()))).toEqual(['accepted', 'accepted']);
+    expect((await promptly(server.admin.get('/dashboard'))).totals.sales).toBe(1);
+    expect(await promptly(server.nobody.status('GET /health'))).toBe(200);
+
+    await frozen.commit();
+    await waiting;
+    expect((await site.row()).sales).toBe(31);
+  });
+
+  test('raise a noticed fault once', async () => {
+    await site.send(sale({ totalizerEnd: 100 }), sale({ totalizerEnd: 900 }));
+    for (let minute = 0; minute < 6; minute += 1) {
+      server.advance(60);
+      await Promise.all([server.runJobs(), second.runJobs()]);
+    }
+    expect((await site.alerts()).map(({ code, count }) => [code, count]).sort()).toEqual([
+      ['GATEWAY_SILENT', 1],
+      ['UNRECORDED_FUEL', 1],
+    ]);
+  });
+
   test('answer 503 while cut off, even in mid-batch, and then recover by themselves', async () => {
     const post = () =>
       atSecond(site.gateway).call('POST /gateway/events', { events: [sale({ externalId: 'cut off' })] });
     const blocker = await server.db.transaction();
-    await blocker('counters').forUpdate();
+    await blocker.raw('lock table sales in share mode');
     const interrupted = post();
     await expectHeld(interrupted);
     relay.cut();

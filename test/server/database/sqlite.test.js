@@ -21,9 +21,11 @@ async function expectRecovery({ begin, end }) {
     code: 'unavailable',
   });
   expect((await site.row()).sales).toBe(0);
+  expect(await server.nobody.status('GET /health')).toBe(503);
   await end();
   expect(new Set(await site.send(...events))).toEqual(new Set(['accepted']));
   expect((await site.row()).sales).toBe(500);
+  expect(await server.nobody.status('GET /health')).toBe(200);
 }
 
 test('a reopened database syncs every commit to disk, but for a batch of mere heartbeats', async () => {
@@ -40,7 +42,7 @@ test('a reopened database syncs every commit to disk, but for a batch of mere he
   await site.send(saleStart());
   await server.db('users').update({ theme: 'dark' });
   await site.send(alert());
-  expect(synced).toEqual([false, true, false, true, true]);
+  expect(synced).toEqual([false, true, false, true, true, true]);
 });
 
 test('a full database gives a 503, stores nothing, and takes the batch once there is room', () =>

@@ -24,6 +24,7 @@ const ACCESS = {
   'POST /auth/forgot': anyone(204),
   'POST /auth/redeem': anyone(400),
   'GET /me': anyUser(200),
+  'GET /me/mail': anyUser(200),
   'PATCH /me': anyUser(200),
   'POST /me/password': anyUser(400),
   'POST /me/device-tokens': anyUser(204),
@@ -37,7 +38,7 @@ const ACCESS = {
   'POST /sites': adminOnly(201),
   'PATCH /sites/:id': adminOnly(200),
   'POST /sites/:id/gateway-key': adminOnly(200),
-  'GET /sites/:id/refused-sales': adminOnly(200),
+  'GET /sites/:id/refused-sales': ownSite(200),
   'GET /dispensers': ownSite(200),
   'GET /dispensers/:id': ownSite(200),
   'GET /map': anyUser(200),
@@ -51,13 +52,15 @@ const ACCESS = {
   'GET /grades': ownSite(200),
   'GET /alerts': ownSite(200),
   'GET /alerts/feed': anyUser(200),
+  'GET /alerts/counts': anyUser(200),
+  'GET /alerts/:id': ownSite(200),
   'POST /alerts/:id/acknowledge': users(403, 200, 409),
   'GET /reports': anyUser(200),
   'POST /reports': ownSite(201),
   'GET /reports/:id': ownSite(200),
   'GET /reports/:id/file': ownSite(200),
   'GET /audit': adminOnly(200),
-  'POST /auth/sign-out': { ...anyUser(204), disabled: 204 },
+  'POST /auth/sign-out': anyUser(204),
 };
 
 test('every endpoint has a row', () => {

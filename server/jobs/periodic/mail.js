@@ -1,0 +1,3 @@
+export const everyMs = 1000;
+
+export const run = ({ mailRunner }) => mailRunner?.step();
