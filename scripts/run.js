@@ -19,11 +19,11 @@ export function findProgram(...names) {
  * Runs one titled step in the project's root, and ends the process if it fails. Progress goes to stderr, since
  * `npm pack` gives its result on stdout.
  */
-export async function run(title, [program, ...args], { env, stdout = 'inherit' } = {}) {
+export async function run(title, [program, ...args], { env, stdout = 'inherit', endless = false } = {}) {
   const startedAt = Date.now();
   const say = (mark) => console.error(`${mark} ${title} (${Math.round((Date.now() - startedAt) / 1000)} s)`);
   console.error(`\n▶ ${title}`);
-  const progress = setInterval(() => say('…'), PROGRESS_MS);
+  const progress = endless ? undefined : setInterval(() => say('…'), PROGRESS_MS);
   const child = spawn(program, args, {
     cwd: ROOT,
     stdio: ['inherit', stdout, 'inherit'],
@@ -35,6 +35,7 @@ export async function run(title, [program, ...args], { env, stdout = 'inherit' }
       ...env,
     },
   });
+  if (endless) atExit(() => child.kill());
   const [code] = await once(child, 'exit');
   clearInterval(progress);
   say(code === 0 ? '✓' : '✗');

@@ -1,8 +1,9 @@
-// Readies a checkout for a command: `server` needs the server's libraries, and `app` all of them and the browser build.
+// Readies a checkout for a command. `server` needs the server's libraries, `libraries` all of them, and `app` the
+// browser build too.
 import { buildForBrowsers } from './browserBuild.js';
 import { installLibraries } from './libraries.js';
 
-const serverOnly = process.argv[2] === 'server';
+const need = process.argv[2];
 
-await installLibraries({ serverOnly });
-if (!serverOnly) await buildForBrowsers();
+await installLibraries({ serverOnly: need === 'server' });
+if (need === 'app') await buildForBrowsers();

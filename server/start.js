@@ -2,6 +2,7 @@ import { pino } from 'pino';
 import { createApp } from './app.js';
 import { takeDataFolder } from './database/dataFolder.js';
 import { migrate, openDatabase } from './database/index.js';
+import { startMailRunner } from './jobs/mailRunner.js';
 import { finishRecounts } from './jobs/recount.js';
 import { startReportRunner } from './jobs/reportRunner.js';
 import { startScheduler } from './jobs/scheduler.js';

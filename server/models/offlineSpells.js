@@ -18,7 +18,8 @@ export async function absorbClockStep(trx, { id, lastSeenAt }, now) {
     .first();
   if (!spell) return { lastSeenAt: now, setBackFrom: lastSeenAt, setBackByMs: stepMs };
 
-  const endedAt = spell.endedAt - stepMs;
+  // The step is known only to within the time between two heartbeats.
+  const endedAt = spell.endedAt - stepMs - SILENCE_LIMIT_MS;
   const row = trx('offline_spells').where({ seq: spell.seq });
   await (endedAt > spell.startedAt ? row.update({ endedAt }) : row.delete());
   return { lastSeenAt: now };

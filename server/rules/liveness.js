@@ -41,7 +41,7 @@ export const endsLiveSale = ({ saleStartedAt }, sale) =>
 export function offlineFrom({ lastSeenAt, createdAt, setBackByMs }, now) {
   if (lastSeenAt === null) return createdAt;
   const clockReturned = setBackByMs !== null && now - lastSeenAt >= setBackByMs;
-  return lastSeenAt + (clockReturned ? setBackByMs : 0) + SILENCE_LIMIT_MS;
+  return lastSeenAt + (clockReturned ? setBackByMs + SILENCE_LIMIT_MS : 0) + SILENCE_LIMIT_MS;
 }
 
 export const wasSeenInFuture = ({ lastSeenAt }, now) => lastSeenAt > now + CLOCK_TOLERANCE_MS;

@@ -19,10 +19,10 @@ function noonZone() {
 }
 
 /** Signs in to a new server and creates a site there. */
-export async function openStation(url, { pumps = [1], timeZone = noonZone() } = {}) {
+export async function openStation(url, { name = 'Harbour Road', pumps = [1], timeZone = noonZone() } = {}) {
   const admin = await signIn(url, ADMIN);
   const site = await createSite(admin, {
-    name: 'Harbour Road',
+    name,
     timeZone,
     currency: 'EUR',
     dispensers: pumps.map(dispenser),

@@ -31,6 +31,7 @@ describe('signing in', () => {
       alertPrefs: { info: false, warning: false, critical: true },
       createdAt: START,
       invited: false,
+      mailAlerts: true,
       resetRequestedAt: null,
     });
   });

@@ -18,6 +18,8 @@ const sales = fc.record({
   volume: thousandths(200_000),
   unitPrice: thousandths(30_000_000),
   amount: fc.option(thousandths(900_000_000)),
+  grade: fc.constantFrom(null, 'DIESEL', 'Lpg', 'L P G'),
+  paymentMethod: fc.constantFrom(null, 'Cash', 'cash', 'card', '__proto__'),
   endedAt: minutesAgo.map((minutes) => DateTime.fromISO(NOW).minus({ minutes }).toISO()),
 });
 const STEPS = {
@@ -41,6 +43,7 @@ async function play({ firstZone, zone, pool, batches }) {
   const site = await server.addSite({ timeZone: firstZone, pumps: [1, 2] });
   const sending = batches.map((batch) => site.send(...batch.map(([step, index]) => STEPS[step](pool[index]))));
   await Promise.all([...sending, site.addPump(3), site.edit({ timeZone: zone })]);
+  await site.send(heartbeat());
   return site;
 }
 
@@ -67,6 +70,27 @@ const volumeIn = (hour, rows) =>
     'volume',
   );
 
+/** On any day, each way of splitting a site's total adds up to it, and Transactions agrees. */
+async function expectPartsToAddUp(site, date) {
+  const {
+    totals,
+    hourly,
+    pumps,
+    grades,
+    payments,
+    sites: [row],
+  } = await site.dashboard({ date });
+  for (const parts of [hourly, pumps, grades]) expect(sum(parts, 'volume')).toBe(totals.volume);
+  for (const parts of [pumps, grades, payments]) expect(Number(sum(parts, 'sales'))).toBe(totals.sales);
+  expect([sum(grades, 'amount', 2), sum(payments, 'gatewayAmount')]).toEqual([row.amount, row.gatewayAmount]);
+
+  const day = { siteId: site.id, from: date, to: date, status: 'completed' };
+  const listed = async (filter) => (await server.admin.get('/transactions', { ...day, ...filter })).total;
+  expect(await listed({ flag: 'amount_mismatch' })).toBe(row.mismatches);
+  expect(await listed({ grade: grades[0].grade })).toBe(grades[0].sales);
+  expect(await listed({ dispenserId: pumps[0].dispenserId })).toBe(pumps[0].sales);
+}
+
 test('after any mix of sales, resends, voids, late arrivals and zones, the Dashboard equals a recount', async () => {
   await server.travelTo(NOW);
   const property = fc.asyncProperty(fc.array(histories, { minLength: 1, maxLength: 3 }), async (fleet) => {
@@ -87,7 +111,7 @@ test('after any mix of sales, resends, voids, late arrivals and zones, the Dashb
         refused: 0,
       });
     });
-    const amounts = [{ currency: 'EUR', amount: sum(today, 'amount', 2) }];
+    const amounts = [{ currency: 'EUR', amount: sum(today, 'amount', 2), gatewayAmount: sum(today, 'charged') }];
     expect(reading.totals).toEqual({ sales: today.length, volume: sum(today, 'volume'), amounts });
     expect(sum(reading.hourly, 'volume')).toBe(reading.totals.volume);
     for (const { hour, volume, lastWeekVolume } of reading.hourly) {
@@ -96,6 +120,7 @@ test('after any mix of sales, resends, voids, late arrivals and zones, the Dashb
     }
     expect(Object.values(reading.counts).reduce((a, b) => a + b)).toBe(fleet.length * PUMPS.length);
     expect((await server.admin.get('/transactions')).total).toBe(listed.length);
+    for (const date of ['2026-10-18', '2026-10-24', '2026-10-25']) await expectPartsToAddUp(sites[0], date);
   });
   await fc.assert(property, { seed: 3, numRuns: 25, endOnFailure: true });
 });

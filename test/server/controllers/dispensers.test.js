@@ -105,3 +105,21 @@ test('one with none is deleted with its alerts and commands', async () => {
   expect(await site.dashboard()).toMatchObject({ openAlerts: { total: 0 }, sites: [{ dispensers: 0 }] });
   expect((await site.gateway.get('/gateway/commands')).items).toEqual([]);
 });
+
+test('a located site is on the map with no located dispenser, and tells of its other pumps and their alerts', async () => {
+  const site = await server.addSite({ lat: 53, lng: -6 });
+  await site.send(heartbeat(), alert());
+  expect((await server.admin.get('/map')).items).toMatchObject([
+    { lat: 53, lng: -6, unlocated: { alert: 1 }, openCritical: 1 },
+  ]);
+});
+
+test('full-width digits are read as numbers', async () => {
+  const site = await server.addSite({ pumps: [] });
+  expect(
+    await site.addPump('１２', { nozzles: [{ number: 1, grade: 'Regular', unitPrice: '１４８．５' }] }),
+  ).toMatchObject({
+    pumpNumber: 12,
+    nozzles: [{ unitPrice: '148.500' }],
+  });
+});

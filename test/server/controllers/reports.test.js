@@ -135,3 +135,18 @@ test('a report is open only to those who may see all of its sites, even its auth
   expect(await operator.get('/reports')).toEqual({ total: 0, items: [] });
   expect((await download(own, operator)).status).toBe(403);
 });
+
+test("a sales summary lists each site's totals and warnings, and a report names its maker and its site", async () => {
+  const [quay, mill] = [await server.addSite({ name: 'Café / Quay' }), await server.addSite({ name: 'Mill' })];
+  await mill.send(sale());
+  server.advance(100);
+  await quay.send(sale({ amount: 99 }), sale({ volume: 'x' }));
+  expect((await server.report()).summary.sites).toMatchObject([
+    { id: quay.id, sales: 1, gatewayAmount: '99.000', refused: 1, mismatches: 1, unheardSince: null },
+    { id: mill.id, volume: '20.000', refused: 0, unheardSince: '2026-06-10T13:00:00.000Z' },
+  ]);
+  expect(await server.report({ siteId: quay.id })).toMatchObject({
+    createdByEmail: server.admin.email,
+    fileName: 'sales-summary-café-quay-2026-06-10-to-2026-06-10.csv',
+  });
+});

@@ -123,3 +123,16 @@ test('refused sales are paged, newest first', async () => {
     items: [{ externalId: '0', reason: 'pump 9 is not set up at this site' }],
   });
 });
+
+test('a name that another site has is refused whatever its case or spaces, even when sent twice at once', async () => {
+  const create = (name) => server.admin.status('POST /sites', { name, timeZone: 'UTC', currency: 'EUR' });
+  expect((await Promise.all([create('Petrolimex'), create(' PETROLIMEX ')])).sort()).toEqual([201, 409]);
+  const other = await server.addSite();
+  const { status, body } = await server.admin.call(`PATCH /sites/${other.id}`, { name: 'petrolimex' });
+  expect([status, Object.keys(body.error.fields)]).toEqual([409, ['name']]);
+  expect([await create('Hoà An'), await create('Hoa An'), (await other.edit({ name: 'HARBOUR ROAD' })).name]).toEqual([
+    201,
+    201,
+    'HARBOUR ROAD',
+  ]);
+});

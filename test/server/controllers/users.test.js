@@ -71,3 +71,16 @@ test('users set their own theme and alert toggles, and nothing else', async () =
   const alertPrefs = { info: false, warning: true, critical: true };
   expect(await user.get('/me')).toMatchObject({ theme: 'dark', alertPrefs, role: 'operator', canControl: false });
 });
+
+test('disabling a user ends their sessions for good', async () => {
+  const user = await server.addUser([await server.addSite()]);
+  for (const disabled of [true, false]) await server.admin.patch(`/users/${user.id}`, { disabled });
+  expect(await user.status('GET /me')).toBe(401);
+});
+
+test.each(['tom@example,com', 'tom@example..com', 'tom;ann@example.com', 'tom@example.com.'])(
+  '%s is not invited',
+  async (email) => {
+    expect(await server.admin.status('POST /users', { email, role: 'operator' })).toBe(400);
+  },
+);
