@@ -2,7 +2,7 @@ import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider, useSelector } from 'react-redux';
+import { Provider, useSelector, useStore } from 'react-redux';
 import { ICON_FONT } from './components/common/Icon';
 import { FONT_FILES } from './constants/typography';
 import { AppearanceProvider } from './context/Appearance';
@@ -13,7 +13,12 @@ import { listenToDevice } from './store/activity';
 /** Draws nothing, which leaves the splash screen up, until the fonts and the stored session are in. */
 function WhenReady({ children }) {
   const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
+  const store = useStore();
   const restored = useSelector((state) => state.activity.ready);
+  const foreground = useSelector((state) => state.activity.foreground);
+  useEffect(() => {
+    store.restore();
+  }, [store, foreground]);
   return restored && (fontsLoaded || fontError) ? children : null;
 }
 

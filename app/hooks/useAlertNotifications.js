@@ -1,45 +1,36 @@
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
+import { filtersFrom } from '../navigation/filterParams';
+import { backgroundTask } from '../services/backgroundTask';
 import { notifier } from '../services/notifier';
-import { PushChannel } from '../services/PushChannel';
-import { selectShouldPoll } from '../store/activity';
-import { stationApi } from '../store/endpoints';
-import { feedAdvanced } from '../store/session';
-import { notificationFor } from '../utils/alertNotification';
+import { listenForAlerts } from '../store/alertFeed';
+import { SIGNED_OUT } from '../utils/alertNotification';
 import { useNavigateTo } from './useNavigateTo';
 
-/** While the app is on screen, turns new alerts into notifications and refreshes the screen in view. */
+// A hidden browser tab keeps running. A phone suspends the app, so the background task takes over.
+const selectMayListen = (state) => Platform.OS === 'web' || state.activity.foreground;
+
+/** Sets up notifications for the signed-in user, and follows their taps. */
 export function useAlertNotifications() {
   const store = useStore();
   const navigateTo = useNavigateTo();
-  const shouldPoll = useSelector(selectShouldPoll);
+  const token = useSelector((state) => state.session.token);
+  const mayListen = useSelector(selectMayListen);
 
   useEffect(() => {
+    notifier.dismiss(SIGNED_OUT.id);
     notifier.askPermission();
+    backgroundTask.start();
   }, []);
 
   useEffect(
-    () => notifier.onTap((data) => (data?.dispenserId ? navigateTo.dispenser(data.dispenserId) : navigateTo.alerts())),
+    () =>
+      notifier.onTap(({ dispenserId, ...params }) =>
+        dispenserId ? navigateTo.dispenser(dispenserId) : navigateTo.alerts(filtersFrom(params)),
+      ),
     [navigateTo],
   );
 
-  useEffect(() => {
-    if (!shouldPoll) return undefined;
-    const { device, session } = store.getState();
-    const channel = new PushChannel(session.token);
-    const listening = new AbortController();
-
-    channel.register(device.installId);
-    channel.onAlert((alerts) => {
-      const notification = notificationFor(alerts, store.getState().session.user.alertPrefs);
-      if (notification) notifier.show(notification);
-      store.dispatch(stationApi.util.invalidateTags(['Shown']));
-    });
-    channel.listen({
-      cursor: session.feedCursor,
-      onCursor: (cursor) => store.dispatch(feedAdvanced(cursor)),
-      signal: listening.signal,
-    });
-    return () => listening.abort();
-  }, [store, shouldPoll]);
+  useEffect(() => (token && mayListen ? listenForAlerts(store) : undefined), [store, token, mayListen]);
 }

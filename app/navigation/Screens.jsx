@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useSelector } from 'react-redux';
+import { withCrashBoundary } from '../components/screen/CrashBoundary';
 import { usePalette } from '../context/Appearance';
 import { useReducedMotion } from '../context/Motion';
 import { Alerts } from '../screens/Alerts';
@@ -73,6 +74,7 @@ export function Screens() {
     >
       <StatusBar style={dark ? 'light' : 'dark'} />
       <Navigator
+        screenLayout={withCrashBoundary}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(reducedMotion && { animation: 'none' }) }}
       >
         {Object.entries(SCREENS_BY_ROLE[role]).map(([name, component]) => (

@@ -10,66 +10,83 @@ const MAX_GATHER_MS = 4000;
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
-/** Push without a vendor: alerts come from the server's feed, for as long as `listen` runs. */
-export class PushChannel {
-  #sessionToken;
-  #handlers = new Set();
+// Deliveries take turns, since the app can come to the front and listen while a background check is under way.
+let lastDelivery = Promise.resolve();
 
-  constructor(sessionToken) {
-    this.#sessionToken = sessionToken;
+/**
+ * Push without a vendor: alerts come from the server's feed, until `signal` aborts. `cursor` has `get` and `set` for
+ * the place in the feed, which is null for "from now" and which every channel shares.
+ */
+export class PushChannel {
+  #credentials;
+  #cursor;
+  #signal;
+  #handlers = [];
+
+  constructor({ credentials, cursor, signal }) {
+    this.#credentials = credentials;
+    this.#cursor = cursor;
+    this.#signal = signal;
   }
 
   /** Stores this install's token on the server, until sign-out. */
   register(token) {
-    return request(this.#sessionToken, {
+    return request(this.#credentials, {
       method: 'post',
       url: '/me/device-tokens',
       data: { token, platform: Platform.OS },
     });
   }
 
-  /** Calls `handler` with the alerts of each burst, until the returned function is called. */
+  /** Calls `handler` with each burst, `{ alerts, cursor }`. If it rejects, the same alerts come again. */
   onAlert(handler) {
-    this.#handlers.add(handler);
-    return () => this.#handlers.delete(handler);
+    this.#handlers.push(handler);
   }
 
-  /**
-   * Follows the feed from `cursor` (from now, if null) until `signal` aborts. The cursor is handed to `onCursor` only
-   * with its alerts' delivery, so listening again from it neither loses nor repeats one.
-   */
-  async listen({ cursor, onCursor, signal }) {
-    let after = cursor;
-    while (!signal.aborted) {
-      const burst = await this.#nextBurst(after, signal);
-      if (signal.aborted) return;
-      if (burst) {
-        after = burst.cursor;
-        onCursor(after);
-        if (burst.alerts.length > 0) this.#handlers.forEach((handler) => handler(burst.alerts));
-      } else {
-        await pause(RETRY_MS);
-      }
+  /** Delivers what is new, after waiting up to `holdSeconds` for it. Gives the error if that failed. */
+  async check(holdSeconds = 0) {
+    const after = this.#cursor.get();
+    const { burst, error } = await this.#gather(after, after === null ? 0 : holdSeconds);
+    if (error) return error;
+    lastDelivery = lastDelivery.then(() => this.#deliver(after, burst)).catch((failure) => failure);
+    return lastDelivery;
+  }
+
+  /** Follows the feed, through any failure but the end of the session, whose error it gives. */
+  async listen() {
+    while (!this.#signal.aborted) {
+      const error = await this.check(HOLD_S);
+      if (error?.status === 401) return error;
+      if (error && !this.#signal.aborted) await pause(RETRY_MS);
     }
   }
 
-  async #read(after, wait, signal) {
+  #read(after, wait) {
     const timeout = (wait + 10) * 1000;
-    return (await request(this.#sessionToken, { url: '/alerts/feed', params: { after, wait }, timeout, signal })).data;
+    const params = { after, wait, includeCleared: true };
+    return request(this.#credentials, { url: '/alerts/feed', params, timeout, signal: this.#signal });
   }
 
-  async #nextBurst(after, signal) {
-    let reply = await this.#read(after, after === null ? 0 : HOLD_S, signal);
-    if (!reply) return null;
+  async #gather(after, holdSeconds) {
+    let { data, error } = await this.#read(after, holdSeconds);
+    if (error) return { error };
 
     const deadline = Date.now() + MAX_GATHER_MS;
     const alerts = new Map();
     let cursor;
-    while (reply) {
-      cursor = reply.cursor;
-      reply.items.forEach((alert) => alerts.set(alert.id, alert));
-      reply = reply.items.length > 0 && Date.now() < deadline && (await this.#read(cursor, QUIET_S, signal));
+    while (data) {
+      cursor = data.cursor;
+      data.items.forEach((alert) => alerts.set(alert.id, alert));
+      data = data.items.length > 0 && Date.now() < deadline && (await this.#read(cursor, QUIET_S)).data;
     }
-    return { cursor, alerts: [...alerts.values()] };
+    return { burst: { cursor, alerts: [...alerts.values()] } };
+  }
+
+  // The cursor moves only once its alerts are delivered, so none is lost, and only from where the burst began, so
+  // none is told twice.
+  async #deliver(after, burst) {
+    if (this.#signal.aborted || this.#cursor.get() !== after) return;
+    if (burst.alerts.length > 0) await Promise.all(this.#handlers.map((handler) => handler(burst)));
+    this.#cursor.set(burst.cursor);
   }
 }

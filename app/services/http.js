@@ -1,16 +1,13 @@
 import { create } from 'axios';
-import { serverAddress } from './serverAddress';
+import { builtInOrigin, developmentOrigin } from './serverAddress';
 
 const TIMEOUT_MS = 15_000;
 
 export const UNREACHABLE = 'unreachable';
 
-export const ORIGIN = serverAddress()
-  .trim()
-  .replace(/(\/api)?\/*$/, '');
+export const ORIGIN = builtInOrigin() ?? developmentOrigin();
 
 export const client = create({
-  baseURL: `${ORIGIN}/api`,
   timeout: TIMEOUT_MS,
   // A Wi-Fi login page that answers 200 is a failure, not data to show and cache.
   responseType: 'json',
@@ -19,10 +16,14 @@ export const client = create({
 
 export const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 
-/** Calls the API. Gives `{ data }` or `{ error: { status, code, message, fields } }`, and never throws. */
-export async function request(token, config) {
+/**
+ * Calls the API at `origin`. A token comes only with the origin that gave it, so it can go to no other server.
+ * Gives `{ data }` or `{ error: { status, code, message, fields } }`, and never throws.
+ */
+export async function request(credentials, config) {
+  const { origin, token } = credentials?.origin ? credentials : { origin: ORIGIN, token: credentials };
   try {
-    const { data } = await client({ ...config, headers: bearer(token) });
+    const { data } = await client({ ...config, baseURL: `${origin}/api`, headers: bearer(token) });
     return { data };
   } catch ({ response }) {
     return { error: response ? { ...response.data?.error, status: response.status } : { status: UNREACHABLE } };

@@ -1,9 +1,11 @@
 import Constants from 'expo-constants';
+import { DEFAULT_PORT, withoutApiPath } from '../utils/typedAddress';
 
-const DEFAULT_PORT = 3000;
+/** The one server that this build is for, or undefined where the user says which. */
+export const builtInOrigin = () => withoutApiPath(process.env.EXPO_PUBLIC_API_URL?.trim() ?? '') || undefined;
 
-/** The server's origin: the build's setting, else the machine that serves the app in development. */
-export function serverAddress() {
-  const devHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  return process.env.EXPO_PUBLIC_API_URL || `http://${devHost}:${DEFAULT_PORT}`;
+/** In development, the server on the machine that serves the app. */
+export function developmentOrigin() {
+  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+  return host && `http://${host}:${DEFAULT_PORT}`;
 }

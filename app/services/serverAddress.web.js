@@ -1,2 +1,4 @@
 /** The server serves the browser build itself, so its API is on the page's own origin. */
-export const serverAddress = () => window.location.origin;
+export const builtInOrigin = () => window.location.origin;
+
+export const developmentOrigin = builtInOrigin;

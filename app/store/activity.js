@@ -1,12 +1,12 @@
 // How the app is running right now. None of it is stored.
 import { createSlice } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { watchConnection, watchForeground } from '../services/deviceEvents';
+import { isInForeground, watchConnection, watchForeground } from '../services/deviceEvents';
 import { offlineChanged, restored } from './events';
 
 export const activity = createSlice({
   name: 'activity',
-  initialState: { ready: false, foreground: true, offline: false },
+  initialState: () => ({ ready: false, foreground: isInForeground(), offline: false }),
   reducers: {
     foregroundChanged: (state, { payload }) => ({ ...state, foreground: payload }),
   },

@@ -1,14 +1,18 @@
 // What belongs to this install and outlasts a sign-out.
 import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { selectServerOrigin } from './credentials';
 import { endpoints } from './endpoints';
-import { restored } from './events';
+import { restored, sessionEnded } from './events';
 
 export const device = createSlice({
   name: 'device',
-  initialState: () => ({ theme: 'system', installId: nanoid() }),
+  initialState: () => ({ theme: 'system', installId: nanoid(), serverOrigin: null }),
   reducers: {
     themeChosen(state, { payload }) {
       state.theme = payload;
+    },
+    serverChosen(state, { payload }) {
+      state.serverOrigin = payload;
     },
   },
   extraReducers: (builder) =>
@@ -20,3 +24,9 @@ export const device = createSlice({
 });
 
 export const { themeChosen } = device.actions;
+
+/** Moves to the server at `origin`, leaving nothing of the last one on the phone. */
+export const chooseServer = (origin) => (dispatch, getState) => {
+  if (origin !== selectServerOrigin(getState())) dispatch(sessionEnded());
+  dispatch(device.actions.serverChosen(origin));
+};

@@ -1,28 +1,31 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { shallowEqual } from 'react-redux';
+import { findServer } from '../services/findServer';
 import { request, UNREACHABLE } from '../services/http';
+import { selectCredentials } from './credentials';
 import { offlineChanged, sessionEnded } from './events';
 
 async function baseQuery(config, { dispatch, getState, signal }) {
-  const { token } = getState().session;
-  const reply = await request(token, { ...config, signal });
+  const credentials = selectCredentials(getState());
+  const askedAt = Date.now();
+  const reply = await request(credentials, { ...config, signal });
 
-  // A reply that outlived its session must reach neither the cache nor the next user.
-  if (getState().session.token !== token) return { error: { status: 401 } };
+  // A reply that outlived its session or its server must reach neither the cache nor the next user.
+  if (!shallowEqual(selectCredentials(getState()), credentials)) return { error: { status: 401 } };
+  // A request that was given up with its screen says nothing about the connection.
+  if (signal.aborted) return reply;
 
   const offline = reply.error?.status === UNREACHABLE;
   if (offline !== getState().activity.offline) dispatch(offlineChanged(offline));
-  if (token && reply.error?.status === 401) dispatch(sessionEnded({ expired: true }));
-  return reply;
+  if (credentials.token && reply.error?.status === 401) dispatch(sessionEnded({ expired: true }));
+  return { ...reply, meta: { askedAt, origin: credentials.origin } };
 }
-
-// A live gateway's last call changes with every reading and is not shown. Left in, it would redraw every site's row.
-const withoutLiveCallTimes = (reading) => ({
-  ...reading,
-  sites: reading.sites.map((site) => (site.gateway === 'live' ? { ...site, lastGatewayAt: null } : site)),
-});
 
 export const stationApi = createApi({
   baseQuery,
+  // Screens read their data from lastReplies.js. RTK Query only makes the requests of the screen in view.
+  keepUnusedDataFor: 0,
+  structuralSharing: false,
   // Only the screen in view is subscribed, so any save simply refreshes that screen and the account.
   tagTypes: ['Shown', 'Account'],
   endpoints(build) {
@@ -35,10 +38,13 @@ export const stationApi = createApi({
       write(({ id, ...data }) => (id ? { method: 'patch', url: `${url}/${id}`, data } : { method: 'post', url, data }));
 
     return {
+      findServer: build.mutation({ queryFn: ({ address }) => findServer(address) }),
       signIn: post('/auth/sign-in'),
       me: list('/me', { providesTags: ['Account'] }),
 
-      dashboard: list('/dashboard', { transformResponse: withoutLiveCallTimes }),
+      dashboard: list('/dashboard'),
+      // Every site's row, kept apart so that it never takes the place of the Dashboard's own short reply.
+      siteRows: list('/dashboard'),
       sites: list('/sites'),
       dispensers: list('/dispensers'),
       dispenser: record('/dispensers'),
@@ -48,6 +54,7 @@ export const stationApi = createApi({
       transaction: record('/transactions'),
       grades: list('/grades'),
       alerts: list('/alerts'),
+      alertCounts: list('/alerts/counts'),
       acknowledge: post('/alerts/:id/acknowledge'),
       reports: list('/reports'),
       report: record('/reports'),

@@ -6,9 +6,10 @@ import { device } from './device';
 import { stationApi } from './endpoints';
 import { sessionEnded } from './events';
 import { lastReplies } from './lastReplies';
-import { persistStore } from './persistence';
+import { persistence } from './persistence';
 import { session } from './session';
 
+/** The app's store, with `restore()` and `saved()` from persistence.js. */
 export function createStore() {
   const listener = createListenerMiddleware();
   listener.startListening({
@@ -33,6 +34,5 @@ export function createStore() {
       defaults({ immutableCheck: false, serializableCheck: false }).concat(listener.middleware, stationApi.middleware),
     devTools: false,
   });
-  persistStore(store);
-  return store;
+  return { ...store, ...persistence(store) };
 }

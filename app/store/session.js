@@ -1,6 +1,7 @@
 // The signed-in user and what is remembered for them. All of it goes when the session ends.
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { isForbiddenOrNotFound, request } from '../services/http';
+import { selectCredentials } from './credentials';
 import { endpoints } from './endpoints';
 import { restored, sessionEnded } from './events';
 
@@ -8,6 +9,8 @@ const SKEW_TOLERANCE_MS = 5000;
 
 const signedOut = {
   token: null,
+  // The server that gave the token.
+  origin: null,
   user: null,
   expired: false,
   dashboardSite: null,
@@ -35,7 +38,12 @@ export const session = createSlice({
     builder
       .addCase(restored, (_, { payload }) => ({ ...signedOut, ...payload.session }))
       .addCase(sessionEnded, (_, { payload }) => ({ ...signedOut, ...payload }))
-      .addMatcher(endpoints.signIn.matchFulfilled, (_, { payload: { token, user } }) => ({ ...signedOut, token, user }))
+      .addMatcher(endpoints.signIn.matchFulfilled, (_, { payload: { token, user }, meta }) => ({
+        ...signedOut,
+        token,
+        user,
+        origin: meta.baseQueryMeta.origin,
+      }))
       .addMatcher(
         isAnyOf(endpoints.me.matchFulfilled, endpoints.savePreferences.matchFulfilled),
         (state, { payload }) => {
@@ -43,7 +51,11 @@ export const session = createSlice({
         },
       )
       .addMatcher(endpoints.dashboard.matchFulfilled, (state, { payload, meta }) => {
-        const skew = Date.parse(payload.generatedAt) - meta.fulfilledTimeStamp;
+        // The server read its clock at some moment of the round trip, which lasts hours if the app is suspended in it.
+        // So the skew moves only as far as it must for that to be true.
+        const serverTime = Date.parse(payload.generatedAt);
+        const [least, most] = [serverTime - meta.fulfilledTimeStamp, serverTime - meta.baseQueryMeta.askedAt];
+        const skew = Math.min(Math.max(state.clockSkew, least), most);
         if (Math.abs(skew - state.clockSkew) > SKEW_TOLERANCE_MS) state.clockSkew = skew;
 
         const [site] = payload.sites;
@@ -62,6 +74,6 @@ export const selectIsAdmin = (state) => state.session.user?.role === 'admin';
 
 /** Clears the phone at once, so that signing out works offline too, and ends the token on the server. */
 export const signOut = () => (dispatch, getState) => {
-  request(getState().session.token, { method: 'post', url: '/auth/sign-out' });
+  request(selectCredentials(getState()), { method: 'post', url: '/auth/sign-out' });
   dispatch(sessionEnded());
 };

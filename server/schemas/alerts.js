@@ -9,7 +9,7 @@ const MAX_LIMIT = 10_000;
 const limit = limitOf(MAX_LIMIT, 'Read the rest with page=2, or narrow the list by siteId, state, severity or code');
 
 // The whole text is among them, since a gateway's code may itself hold a comma.
-const codes = field.text(400).transform((list) => [list, ...list.split(',').map((code) => code.trim())]);
+const codes = field.text(300).transform((list) => [list, ...list.split(',').map((code) => code.trim())]);
 
 export const alertsQuery = z.object({
   siteId,

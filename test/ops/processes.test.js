@@ -28,7 +28,7 @@ test(`killed ${KILLS} times in mid-batch, it holds every answered sale exactly o
   const storage = await scratchStorage();
   const chance = createChance(1);
   let server = await launchServer(storage);
-  const stations = [await openStation(server.url), await openStation(server.url), await openStation(server.url)];
+  const stations = await Promise.all(['A', 'B', 'C'].map((name) => openStation(server.url, { name })));
   const answered = [];
   const newBatch = () => Array.from({ length: 40 }, () => saleNow({ volume: chance.between(1, 80).toFixed(3) }));
 

@@ -24,7 +24,7 @@ async function fillAccounts({ db, insert, adminId }) {
   await insert('device_tokens', { id: randomUUID(), userId, sessionId: session.id, token: 'install', platform: 'ios' });
   old.token = jwt.sign(
     { jti: session.id, iat: NOW / 1000, exp: session.expiresAt / 1000 },
-    (await db('secrets').first()).value,
+    Buffer.from((await db('secrets').first()).value, 'hex'),
   );
 
   const changes = {

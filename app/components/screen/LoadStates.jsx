@@ -7,6 +7,7 @@ import { usePalette } from '../../context/Appearance';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useServerNow } from '../../hooks/useServerNow';
 import { formatRecent } from '../../utils/times';
+import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { LoadFailure } from './LoadFailure';
 
@@ -21,11 +22,22 @@ export function LoadingOrError({ live, waiting = <Spinner /> }) {
   return live.error ? <LoadFailure error={live.error} onRetry={live.refresh} /> : waiting;
 }
 
+/** Stands in for the rest of something that the phone knows only in part. */
+export function RestNotOnPhone({ live }) {
+  if (!live.offline && !live.error) return <Spinner />;
+  return (
+    <EmptyState icon="cloud-off" title="The rest is not on this phone" advice="It loads once the server answers." />
+  );
+}
+
+function useSlowRefresh(live) {
+  const refreshing = Boolean(live?.fetching && (live.data || live.error));
+  return useDebounced(refreshing, SLOW_MS, false) && refreshing;
+}
+
 /** Spins beside the title while a refresh is slow. It keeps its room, so that nothing shifts. */
 export function RefreshSpinner({ live }) {
-  const refreshing = Boolean(live?.fetching && (live.data || live.error));
-  const slow = useDebounced(refreshing, SLOW_MS, false) && refreshing;
-  return <View style={styles.slot}>{slow && <Spinner label="Refreshing" style={null} />}</View>;
+  return <View style={styles.slot}>{useSlowRefresh(live) && <Spinner label="Refreshing" style={null} />}</View>;
 }
 
 /** When the data on screen came, by the phone's own clock. */
@@ -34,19 +46,22 @@ export function useReceived({ receivedAt }) {
   return { time: receivedAt && formatRecent(receivedAt, Math.max(phoneNow, receivedAt)), ageMs: phoneNow - receivedAt };
 }
 
-function OfflineBanner({ live }) {
+function DataTime({ live, icon, cause }) {
   const { time } = useReceived(live);
-  return <Notice icon="wifi-off" tone="amber" message={`Offline — data from ${time}`} />;
+  return <Notice icon={icon} tone="amber" message={`${cause} — ${time ? `data from ${time}` : 'no saved data'}`} />;
 }
 
 /** Says that the data on screen is not fresh, and why. */
 export function StaleBanner({ live, style }) {
-  if (!live?.data || !(live.offline || live.error)) return null;
-  return (
-    <View style={[styles.banner, style]}>
-      {live.offline ? <OfflineBanner live={live} /> : <LoadFailure error={live.error} onRetry={live.refresh} />}
-    </View>
-  );
+  const slow = useSlowRefresh(live);
+  const banner = (notice) => <View style={[styles.banner, style]}>{notice}</View>;
+
+  if (live?.offline) return banner(<DataTime live={live} icon="wifi-off" cause="Offline" />);
+  if (live?.data && live.error) return banner(<LoadFailure error={live.error} onRetry={live.refresh} />);
+  // A screen that has just opened gets a second for its first reply, or the banner would flash on every visit.
+  if (live?.stale && (live.answered || slow))
+    return banner(<DataTime live={live} icon="clock" cause="Slow connection" />);
+  return null;
 }
 
 /** A scroll view's `refreshControl`. It spins for a pull only, never for the timed refresh. */

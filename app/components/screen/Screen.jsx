@@ -7,10 +7,14 @@ import { Icon } from '../common/Icon';
 import { Row, Column } from '../common/Layout';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
+import { AlertBell, LiveAlertBell } from './AlertBell';
 import { RefreshSpinner, StaleBanner } from './LoadStates';
 
-/** The frame of a tab: a large title with round `actions`, then `filters`. `live` is the reading that it shows. */
-export function TabScreen({ title, subtitle, actions, filters, live, wide = false, children }) {
+/**
+ * The frame of a tab: a large title with the bell and round `actions`, then `filters`. `live` is the reading that it
+ * shows. A tab whose reading has the bell's counts passes `alertCounts`, which saves a request.
+ */
+export function TabScreen({ title, subtitle, actions, filters, live, alertCounts, wide = false, children }) {
   const styles = useStyles();
   const column = !wide && CENTRED_COLUMN;
   return (
@@ -28,6 +32,7 @@ export function TabScreen({ title, subtitle, actions, filters, live, wide = fals
               {subtitle}
             </Text>
           </Column>
+          {alertCounts ? <AlertBell {...alertCounts} /> : <LiveAlertBell />}
           {actions}
         </Row>
         {filters}

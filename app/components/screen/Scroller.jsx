@@ -1,6 +1,6 @@
 import { FlatList, KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { CENTRED_COLUMN, GAP } from '../../constants/layout';
-import { LoadingOrError, PullToRefresh } from './LoadStates';
+import { LoadingOrError, PullToRefresh, RestNotOnPhone } from './LoadStates';
 
 /** A screen's scrolling body. It keeps the focused field above the keyboard: iOS by insets, Android by shrinking. */
 export function Scroller({ contentStyle, ...props }) {
@@ -27,14 +27,15 @@ export function LiveScroller({ live, waiting, children, ...props }) {
 
 /** A body for a live `{ items }`, which draws only the rows near the view. */
 export function LiveList({ live, items = live.data?.items, row, header, footer, empty, ...props }) {
+  const partial = live.data?.partial;
   return (
     <FlatList
       data={items ?? []}
       renderItem={({ item }) => row(item)}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.lead}
-      ListEmptyComponent={live.data ? empty : <LoadingOrError live={live} />}
-      ListFooterComponent={footer}
+      ListEmptyComponent={partial ? null : live.data ? empty : <LoadingOrError live={live} />}
+      ListFooterComponent={partial ? <RestNotOnPhone live={live} /> : footer}
       onEndReached={live.showMore}
       initialNumToRender={25}
       refreshControl={<PullToRefresh onPull={live.refresh} />}

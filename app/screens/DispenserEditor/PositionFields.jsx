@@ -10,32 +10,39 @@ import { CoordinateFields } from '../../components/forms/CoordinateFields';
 import { Field } from '../../components/forms/Field';
 import { CORNER } from '../../constants/layout';
 import { devicePosition } from '../../services/devicePosition';
-import { isInside, regionAround } from '../../utils/geo';
 
-const PROBLEMS = { denied: 'Location is not allowed.', unavailable: 'Your position could not be found.' };
+const PROBLEMS = { denied: 'Location is not allowed.',
+ approximate: 'Your position is only approximate. Allow precise location and try again outdoors.', unavailable: 'Your position could not be found.' };
 const PIN = { id: 'position', icon: 'map-pin', tone: 'green', label: 'The dispenser’s position' };
+
+const asTyped = (degrees) => degrees.toFixed(6);
 
 export function PositionFields({ form, site }) {
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
   const position = coordinates.safeParse({ lat, lng }).data;
   const [finding, setFinding] = useState({});
 
-  // The view follows the pin only when it leaves, so a pin stays under the finger that placed it.
-  const [region, setRegion] = useState(() => regionAround([position ?? site].filter((point) => point.lat !== null)));
-  if (position && !isInside(position, region)) setRegion(regionAround([position]));
+  // The view goes to a position that was typed or found, but stays put under the finger that placed one.
+  const [view, setView] = useState({ lat, lng, focus: [position ?? site].filter((point) => point.lat !== null) });
+  if (position && (lat !== view.lat || lng !== view.lng) && `${lat} ${lng}` !== view.tapped) {
+    setView({ lat, lng, focus: [position] });
+  }
+
+  function fillIn(point) {
+    for (const name of ['lat', 'lng']) form.setValue(name, asTyped(point[name]), { shouldDirty: true });
+    form.clearErrors(['lat', 'lng']);
+  }
 
   function place(point) {
-    for (const name of ['lat', 'lng']) form.setValue(name, point[name].toFixed(6), { shouldDirty: true });
-    form.clearErrors(['lat', 'lng']);
+    setView({ ...view, lat, lng, tapped: `${asTyped(point.lat)} ${asTyped(point.lng)}` });
+    fillIn(point);
   }
 
   async function locate() {
     setFinding({ busy: true });
     const { point, problem } = await devicePosition();
     setFinding({ problem });
-    if (!point) return;
-    place(point);
-    setRegion(regionAround([point]));
+    if (point) fillIn(point);
   }
 
   return (
@@ -43,7 +50,7 @@ export function PositionFields({ form, site }) {
       <CardHeading title="Position" />
       <Field label="Tap to place the pin">
         <View style={styles.window}>
-          <PinMap region={region} pins={position ? [{ ...PIN, ...position }] : []} onPlace={place} />
+          <PinMap focus={view.focus} pins={position ? [{ ...PIN, ...position }] : []} onPlace={place} />
         </View>
       </Field>
       {finding.problem && (
@@ -55,4 +62,4 @@ export function PositionFields({ form, site }) {
   );
 }
 
-const styles = StyleSheet.create({ window: { height: 220, overflow: 'hidden', borderRadius: CORNER.card } });
+const styles = StyleSheet.create({ window: { height: 260, overflow: 'hidden', borderRadius: CORNER.card } });

@@ -4,7 +4,7 @@ import { Directory } from 'expo-file-system';
 import { dismissAllNotificationsAsync } from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { Appearance } from 'react-native';
-import { MAX_CACHE_CHARACTERS } from '../../../app/store/persistence';
+import { MAX_CACHE_CHARACTERS } from '../../../app/store/storedReplies';
 import { callsTo, refuse, restart, server, signIn, tap, wait } from '../support/phone';
 import { dashboard, dispenser, list, user } from '../support/replies';
 
@@ -21,10 +21,10 @@ test('the token is kept only in the keychain, and sent as a bearer header after 
 });
 
 test('the cache stays within its bound, and still opens the Dashboard offline', async () => {
-  server.replies['GET /dispensers'] = () => list([{ ...dispenser, firmware: 'x'.repeat(199_000) }]);
+  server.replies['GET /dispensers'] = () => list([{ ...dispenser, firmware: 'x'.repeat(450_000) }]);
   await signIn();
   await tap('Dispensers', 'Fueling', 'Offline', 'Locked');
-  const { length } = await AsyncStorage.getItem('lastReplies');
+  const { length } = await stored();
   expect(length).toBeGreaterThan(MAX_CACHE_CHARACTERS / 2);
   expect(length).toBeLessThanOrEqual(MAX_CACHE_CHARACTERS);
 

@@ -21,8 +21,8 @@ async function feed({ params: { after, wait } }) {
   return { items: server.raised.slice(from), cursor: String(server.raised.length) };
 }
 
-client.defaults.adapter = async ({ method, url, params, data, headers }) => {
-  const call = { endpoint: `${method.toUpperCase()} ${url}`, params, body: data && JSON.parse(data), headers };
+client.defaults.adapter = async ({ baseURL, method, url, params, data, headers }) => {
+  const call = { endpoint: `${method.toUpperCase()} ${url}`, baseURL, params, body: data && JSON.parse(data), headers };
   server.calls.push(call);
   const reply = await server.replies[call.endpoint]?.(call);
   if (server.down) throw new Error('Network Error');
@@ -34,6 +34,7 @@ beforeEach(async () => {
   await Promise.all([AsyncStorage.clear(), tokenStorage.clear()]);
   Object.assign(server, { calls: [], raised: [], down: false });
   server.replies = {
+    'GET /health': () => ({ status: 'ok' }),
     'POST /auth/sign-in': () => ({ token: 'secret-token', user: sample.user }),
     'GET /me': () => sample.user,
     'GET /dashboard': () => sample.dashboard(),
@@ -41,6 +42,7 @@ beforeEach(async () => {
     'GET /dispensers': () => sample.list([sample.dispenser]),
     'GET /dispensers/pump-1': () => sample.dispenser,
     'GET /alerts': () => sample.list(server.raised),
+    'GET /alerts/counts': () => ({ open: server.raised.length, clearedUnseen: 0 }),
     'GET /alerts/feed': feed,
   };
 });
@@ -61,8 +63,8 @@ export async function tap(...names) {
   }
 }
 
-async function launch() {
-  render(<App store={createStore()} />);
+export async function launch(store = createStore()) {
+  render(<App store={store} />);
   await wait();
 }
 

@@ -31,8 +31,8 @@ test('of two acknowledgements at once the first stands, and the second is told w
   expect(await site.alerts()).toEqual([{ ...winner, state: 'acknowledged' }]);
 });
 
-test('a resolved alert cannot be acknowledged', async () => {
-  await site.send(alert(), resolved());
+test('a resolved warning cannot be acknowledged', async () => {
+  await site.send(alert({ severity: 'warning' }), resolved());
   const [cleared] = await site.alerts({ state: 'resolved' });
   expect(await refusalOf(acknowledge(cleared))).toMatchObject({ status: 409, code: 'already_resolved' });
 });

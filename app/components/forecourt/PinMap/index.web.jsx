@@ -1,2 +1,7 @@
 // Importing react-native-maps crashes a browser.
-export { PinPlot as PinMap } from './PinPlot';
+import { OutlineMap } from './OutlineMap';
+import { Viewport } from './Viewport';
+
+export function PinMap(props) {
+  return <Viewport Surface={OutlineMap} {...props} />;
+}
