@@ -58,7 +58,10 @@ const dispenser = z.object({
   ...position,
 });
 export const dispenserForm = dispenser.superRefine(wholePosition);
-export const dispenserChanges = dispenser.partial().superRefine(wholePosition);
+export const dispenserChanges = dispenser
+  .extend({ previous: dispenser.pick({ nozzles: true }) })
+  .partial()
+  .superRefine(wholePosition);
 
 export const userForm = z.object({
   email: field.newEmail,
@@ -67,15 +70,16 @@ export const userForm = z.object({
   canControl: field.flag.optional(),
   disabled: field.flag.optional(),
 });
-export const userChanges = userForm.partial();
+export const userChanges = userForm.extend({ previous: userForm.pick({ siteIds: true }) }).partial();
 
 export const commandForm = z.object({ type: field.oneOf(['lock', 'unlock']), reason: field.optional(field.text(200)) });
 export const acknowledgeForm = z.object({ note: field.optional(field.text(500)) });
 
-function timesInOrder({ from, to, fromTime, toTime }, context) {
+function timesInOrder({ from, to, dayAt, fromTime, toTime }, context) {
   const refuse = (name, message) => context.addIssue({ code: 'custom', path: [name], message });
-  if (fromTime && !from) refuse('fromTime', 'Choose the day that this time is on');
-  if (toTime && !to) refuse('toTime', 'Choose the day that this time is on');
+  if (dayAt && (from || to)) refuse('dayAt', 'Give either dayAt or dates');
+  if (fromTime && !from && !dayAt) refuse('fromTime', 'Choose the day that this time is on');
+  if (toTime && !to && !dayAt) refuse('toTime', 'Choose the day that this time is on');
   if (from === to && fromTime && toTime && fromTime > toTime) refuse('toTime', 'The end time is before the start time');
 }
 
@@ -83,6 +87,9 @@ export const transactionDays = z
   .object({
     from: field.optional(field.date),
     to: field.optional(field.date),
+    dayAt: field.optional(
+      z.iso.datetime('Use a time such as 2026-06-10T13:00:00Z').startsWith('2', 'Use a year from 2000'),
+    ),
     fromTime: field.optional(field.timeOfDay),
     toTime: field.optional(field.timeOfDay),
   })

@@ -59,6 +59,7 @@ export function useLiveQuery(endpoint, args, { everyMs = REFRESH_MS, fallback, s
 
   return {
     data: shown?.data,
+    dataArgs: shown?.args,
     receivedAt,
     answered,
     stale: old && !(answered && everyMs === ONCE.everyMs),

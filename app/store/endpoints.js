@@ -21,6 +21,14 @@ async function baseQuery(config, { dispatch, getState, signal }) {
   return { ...reply, meta: { askedAt, origin: credentials.origin } };
 }
 
+/** The Dashboard's sites as a list. A full reply may be followed by more. */
+const siteRowsOf = ({ sites, siteCount, today, dayEndsAt }, _meta, { limit }) => ({
+  items: sites,
+  total: sites.length < limit ? sites.length : siteCount,
+  today,
+  dayEndsAt,
+});
+
 export const stationApi = createApi({
   baseQuery,
   // Screens read their data from lastReplies.js. RTK Query only makes the requests of the screen in view.
@@ -44,7 +52,7 @@ export const stationApi = createApi({
 
       dashboard: list('/dashboard'),
       // Every site's row, kept apart so that it never takes the place of the Dashboard's own short reply.
-      siteRows: list('/dashboard'),
+      siteRows: list('/dashboard', { transformResponse: siteRowsOf }),
       sites: list('/sites'),
       dispensers: list('/dispensers'),
       dispenser: record('/dispensers'),
@@ -54,6 +62,8 @@ export const stationApi = createApi({
       transaction: record('/transactions'),
       grades: list('/grades'),
       alerts: list('/alerts'),
+      alert: record('/alerts'),
+      mail: list('/me/mail'),
       alertCounts: list('/alerts/counts'),
       acknowledge: post('/alerts/:id/acknowledge'),
       reports: list('/reports'),
@@ -69,7 +79,7 @@ export const stationApi = createApi({
       siteOptions: list('/site-options'),
       saveSite: save('/sites'),
       issueGatewayKey: post('/sites/:id/gateway-key'),
-      refusedSales: read(({ id, page }) => ({ url: `/sites/${id}/refused-sales`, params: { page } })),
+      refusedSales: read(({ id, ...params }) => ({ url: `/sites/${id}/refused-sales`, params })),
       saveDispenser: save('/dispensers'),
       deleteDispenser: build.mutation({ query: ({ id }) => ({ method: 'delete', url: `/dispensers/${id}` }) }),
       users: list('/users'),

@@ -25,7 +25,7 @@ const ALERT_LISTINGS = {
 const sitesOf = (records) => someOf(records.map(({ siteId, siteName }) => ({ id: siteId, name: siteName })));
 const SITE_LISTINGS = {
   sites: ({ data }) => [{ filters: {}, ...data }],
-  siteRows: ({ data }) => someOf(data.sites),
+  siteRows: ({ data }) => someOf(data.items),
   dashboard: ({ data }) => [...sitesOf(data.alerts), ...someOf(data.sites)],
   dispensers: ({ data }) => sitesOf(data.items),
   alerts: ({ data }) => sitesOf(data.items),
@@ -35,14 +35,15 @@ const SITE_LISTINGS = {
 const FILTER_TESTS = {
   search: (dispenser, typed) => searchKey(dispenser.name).includes(searchKey(typed)),
   located: (dispenser, located) => (dispenser.lat !== null) === located,
+  longOffline: (dispenser) => dispenser.status === 'offline' && dispenser.lastSeenAt !== null,
   code: (alert, codes) => codes.split(',').includes(alert.code),
-  clearedUnseen: (alert) => !alert.ackBy,
+  clearedUnseen: (alert) => alert.clearedUnseen,
 };
 
 const activeFilters = (filters) => Object.entries(filters).filter(([, value]) => value !== undefined);
 
 // Cleared alerts are listed apart from all others.
-const asksForCleared = (filters) => Boolean(filters.clearedUnseen);
+const asksForCleared = (filters) => Boolean(filters.clearedUnseen) || filters.state === 'resolved';
 
 const fits = (filters) => (record) =>
   (record.state === 'resolved') === asksForCleared(filters) &&

@@ -1,4 +1,4 @@
-// Figures arrive as exact decimal strings and are only ever regrouped, never rounded, so that they match the till.
+// Figures arrive as exact decimal strings. They are regrouped and not rounded, so that they match the till.
 const placesByCurrency = new Map();
 
 function placesOf(currency) {
@@ -18,10 +18,14 @@ export function formatNumber(value, minPlaces = 0) {
 
 export const formatVolume = (litres) => `${formatNumber(litres, 2)}\u00a0L`;
 
-/** An amount without its currency code. A currency with no coins still shows a fraction that the amount has. */
+/**
+ * An amount without its currency code. It is never padded beyond the places that it was worked out to. A currency with
+ * no coins still shows a fraction that the amount has.
+ */
 export function formatAmount(amount, currency) {
   const hasFraction = /\.\d*[1-9]/.test(amount);
-  return formatNumber(amount, Math.max(placesOf(currency), hasFraction ? 2 : 0));
+  const knownPlaces = String(amount).split('.')[1]?.length ?? 2;
+  return formatNumber(amount, Math.min(knownPlaces, Math.max(placesOf(currency), hasFraction ? 2 : 0)));
 }
 
 export const formatMoney = (amount, currency) => `${formatAmount(amount, currency)} ${currency}`;
@@ -30,9 +34,17 @@ export const formatPrice = (price, currency) => `${formatNumber(price, placesOf(
 
 export const isSameFigure = (a, b) => formatNumber(a) === formatNumber(b);
 
+/** "charged 10.455", or false if the pumps charged just the `amount`. */
+export const formatCharged = ({ amount, gatewayAmount, currency }) =>
+  Boolean(gatewayAmount) &&
+  !isSameFigure(amount, gatewayAmount) &&
+  `charged\u00a0${formatAmount(gatewayAmount, currency)}`;
+
+/** For a list of sites, where the exact figure is one tap away. */
+export const formatWholeLitres = (litres) => `${formatNumber(Math.round(litres))}\u00a0L`;
+
 export const pluralize = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
 
-/** A chart's axis is the one place where a figure is shortened. */
 export function formatAxis(value) {
   const [size, suffix] = [
     [1e9, 'B'],

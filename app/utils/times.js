@@ -3,6 +3,7 @@ import { formatNumber } from './figures';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
+const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** What a wall clock shows at `time`, as `YYYY-MM-DDTHH:MM:SS`, at an offset in minutes (the phone's by default). */
@@ -21,6 +22,7 @@ export const addDays = (date, days) => dateOf(wallTime(Date.parse(date) + days *
 export const dateOf = (wall) => wall.slice(0, 10);
 export const formatClock = (wall) => wall.slice(11, 16);
 export const formatDay = (wall) => `${Number(wall.slice(8, 10))} ${MONTHS[wall.slice(5, 7) - 1]}`;
+export const formatWeekday = (date) => `${WEEKDAYS[new Date(date).getUTCDay()]} ${formatDay(date)}`;
 export const formatDate = (wall) => `${formatDay(wall)} ${wall.slice(0, 4)}`;
 export const formatMoment = (wall) => `${formatDate(wall)}, ${wall.slice(11, 19)}`;
 export const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;

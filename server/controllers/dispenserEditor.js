@@ -10,6 +10,7 @@ import { keepOutages } from '../models/offlineSpells.js';
 import { latestSalesOf } from '../models/sales.js';
 import { lockSite, updateSite } from '../models/sites.js';
 import { fromThousandths, toThousandths } from '../rules/decimals.js';
+import { editedNozzles } from '../rules/edits.js';
 import { WATCH_NOW } from '../rules/watch/habits.js';
 import { dispenserDetailView } from '../views/dispensers.js';
 import { changesTo, checkPosition, lockRecord, withTransaction } from './helpers.js';
@@ -58,11 +59,13 @@ export const create = withAwaitingSales(async (call) => {
 
 export const update = withAwaitingSales(async (call) => {
   const { db, id, now } = call;
-  const { nozzles, ...fields } = call.input;
+  const { nozzles, previous, ...fields } = call.input;
   const { record: current, site } = await lockDispenser(call);
-  const before = await nozzlesOf(db, [id]);
-  const after = nozzles ? nozzleRows(nozzles) : before;
-  const changes = changesTo({ ...current, nozzles: nozzleValues(before) }, { ...fields, nozzles: nozzleValues(after) });
+  const before = nozzleValues(await nozzlesOf(db, [id]));
+  const after = nozzles
+    ? editedNozzles(before, nozzleRows(nozzles), previous?.nozzles && nozzleRows(previous.nozzles))
+    : before;
+  const changes = changesTo({ ...current, nozzles: before }, { ...fields, nozzles: after });
   if (!changes) return id;
 
   if (changes.siteId) throw invalid('siteId', "A dispenser can't move to another site");

@@ -3,6 +3,7 @@ import { audit } from '../models/audit.js';
 import { endSessionsOf } from '../models/sessions.js';
 import { siteNames } from '../models/sites.js';
 import * as users from '../models/users.js';
+import { editedIds } from '../rules/edits.js';
 import { compareNames } from '../rules/names.js';
 import { listView } from '../views/lists.js';
 import { codeView, userView } from '../views/users.js';
@@ -10,11 +11,11 @@ import { changesTo, withSnapshot, withTransaction } from './helpers.js';
 
 const viewOf = async (db, id) => userView(found(await users.findUserWithSites(db, id), 'user'));
 
-async function checkedFields({ db, id, input }) {
+async function checkedFields({ db, id, input: { previous, ...input } }, currentSiteIds = []) {
   const holder = input.email && (await users.findUserByEmail(db, input.email));
   if (holder && holder.id !== id) throw conflict('email_taken', 'A user with this email already exists', 'email');
   if (!input.siteIds) return input;
-  const siteIds = [...new Set(input.siteIds)].sort();
+  const siteIds = editedIds(currentSiteIds, input.siteIds, previous?.siteIds);
   if ((await siteNames(db, siteIds)).length < siteIds.length)
     throw invalid('siteIds', 'One of these sites does not exist');
   return { ...input, siteIds };
@@ -49,7 +50,7 @@ export const update = withTransaction(async (call) => {
   const { db, id } = call;
   await users.lockAccounts(db);
   const current = await viewOf(db, id);
-  const fields = await checkedFields(call);
+  const fields = await checkedFields(call, current.siteIds);
   const changes = changesTo(current, fields);
   if (!changes) return current;
 

@@ -25,8 +25,9 @@ async function countFromTotals(db, filters) {
 
 /** Counts sales of either status. */
 async function countListed(db, filters) {
-  const { dispenserId, grade, flag, from, to, fromTime, toTime } = filters;
-  if (dispenserId || (flag && grade) || ((fromTime || toTime) && from === to)) return countInIndex(db, filters);
+  const { dispenserId, grade, flag, from, to, dayAt, fromTime, toTime } = filters;
+  if (dispenserId || dayAt || (flag && grade) || ((fromTime || toTime) && from === to))
+    return countInIndex(db, filters);
 
   const wholeDays = { ...filters, from: fromTime ? addDays(from, 1) : from, to: toTime ? addDays(to, -1) : to };
   const onFirstDay = fromTime ? await countInIndex(db, { ...filters, to: from, toTime: null }) : 0;

@@ -1,7 +1,12 @@
-import { MINUTE, momentsShowing, spanOfDays } from './time.js';
+import { localClock, MINUTE, momentsShowing, spanOfDays } from './time.js';
 
-/** A range of local dates, narrowed to a time of day on its first and last. `toTime`'s minute is included. */
-function spanOf(timeZone, { from, to, fromTime, toTime }) {
+/**
+ * A range of local dates, or the one date that it is at the moment `dayAt`, narrowed to a time of day on its first and
+ * last. `toTime`'s minute is included.
+ */
+function spanOf(timeZone, { dayAt, fromTime, toTime, ...dates }) {
+  const day = dayAt && localClock(timeZone, Date.parse(dayAt)).date;
+  const [from, to] = [day ?? dates.from, day ?? dates.to];
   const { start, end } = spanOfDays(timeZone, from, to);
   const showing = (date, time) => momentsShowing(timeZone, Date.parse(`${date}T${time}Z`));
   return {

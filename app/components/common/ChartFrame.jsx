@@ -4,10 +4,8 @@ import { TYPE } from '../../constants/typography';
 import { usePalette } from '../../context/Appearance';
 import { formatAxis } from '../../utils/figures';
 
-const HEIGHT = 200;
-
 /** Measures the room for a chart, and calls `children` with the props that all our charts share. */
-export function ChartFrame({ children, ...props }) {
+export function ChartFrame({ height = 200, children, ...props }) {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
   const theme = {
@@ -22,12 +20,16 @@ export function ChartFrame({ children, ...props }) {
   };
 
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} {...props}>
+    <View
+      style={[styles.room, { height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      {...props}
+    >
       <View aria-hidden>
         {width > 0 &&
           children({
             width,
-            height: HEIGHT,
+            height,
             theme,
             legend: false,
             showHorizontalGridLines: true,
@@ -41,4 +43,4 @@ export function ChartFrame({ children, ...props }) {
 /** A y axis from zero that still has a range when every value is zero. */
 export const axisFromZero = (values) => ({ min: 0, max: Math.max(4, ...values), nice: true });
 
-const styles = StyleSheet.create({ room: { height: HEIGHT, overflow: 'hidden' } });
+const styles = StyleSheet.create({ room: { overflow: 'hidden' } });

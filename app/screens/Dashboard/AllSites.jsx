@@ -1,25 +1,26 @@
-import { useCallback } from 'react';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button';
 import { DetailScreen } from '../../components/screen/Screen';
 import { LiveList } from '../../components/screen/Scroller';
+import { useInfiniteList } from '../../hooks/useInfiniteList';
+import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { endpoints } from '../../store/endpoints';
+import { knownSiteRows } from './fallbacks';
 import { SiteRow } from './SiteRow';
 import { SiteSort } from './SiteSort';
-import { useDashboard } from './useDashboard';
+import { useDateLabel } from './useDashboard';
 import { useRecentTouch, useSteadyOrder } from './useSteadyOrder';
 
 const NONE = [];
 
-export function AllSites({ navigation }) {
-  const { live, chooseSite, dateLabel } = useDashboard();
+/** Every site's row, or `only` those with one kind of reason for attention. */
+export function AllSites({ navigation, route: { params: { date, only } = {} } }) {
+  const navigateTo = useNavigateTo();
+  const sort = useSelector((state) => state.session.siteSort);
+  const live = useInfiniteList(endpoints.siteRows, { date, only, sort }, { fallback: knownSiteRows });
   const { touched, touchProps } = useRecentTouch();
-  const sites = useSteadyOrder(live.data?.sites ?? NONE, touched);
-
-  const choose = useCallback(
-    (site) => {
-      navigation.goBack();
-      chooseSite(site);
-    },
-    [navigation, chooseSite],
-  );
+  const sites = useSteadyOrder(live.data?.items ?? NONE, live.dataArgs?.sort, touched);
+  const dateLabel = useDateLabel(date, live.data && { ...live.data, dates: [live.data.today] });
 
   return (
     <DetailScreen title={dateLabel ? `Sites on ${dateLabel}` : 'Sites today'} live={live}>
@@ -28,9 +29,13 @@ export function AllSites({ navigation }) {
         live={live}
         items={sites}
         header={<SiteSort />}
-        initialNumToRender={10}
-        row={(site) => <SiteRow site={site} dated={Boolean(dateLabel)} onChoose={choose} />}
-        {...touchProps}
+        initialNumToRender={12}
+        row={(site) => <SiteRow site={site} onChoose={navigateTo.site} />}
+        footer={
+          only && (
+            <Button kind="link" title="Show all sites" onPress={() => navigation.setParams({ only: undefined })} />
+          )
+        }
       />
     </DetailScreen>
   );

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { G } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import { axisFromZero, ChartFrame } from '../../components/common/ChartFrame';
 import { usePalette } from '../../context/Appearance';
 import { formatHour } from '../../utils/times';
-import { linesFor, PartialRing } from './HourlyLines';
+import { linesFor } from './HourlyLines';
 import { chartPoints, LAST_HOUR, withinDay } from './hours';
 
 // chart-kit leaves 10 before the y labels, 8 after them and 18 on the right.
@@ -13,6 +13,7 @@ const Y_LABEL_WIDTH = 24;
 const PLOT_LEFT = 10 + Y_LABEL_WIDTH + 8;
 const PLOT_RIGHT = 18;
 
+const HEIGHT = 148;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const STEPS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 
@@ -36,21 +37,21 @@ function tapOrSideDrag(width, onPick) {
 }
 
 /** The day's line chart. To a screen reader or a keyboard it is a slider over the hours. */
-export function HourlyChart({ hourly, partialHours, hour, summary, hourText, onPick }) {
+export function HourlyChart({ hours, hour, summary, hourText, onPick }) {
   const palette = usePalette();
-  const points = chartPoints(hourly, partialHours);
+  const points = chartPoints(hours);
   const step = (action) => action in STEPS && onPick(withinDay(hour + STEPS[action]));
 
-  const ring = ({ seriesKey, dataIndex, x, y }) =>
-    seriesKey === 'partial' &&
-    partialHours.includes(dataIndex) && (
-      <G testID={`partial-hour-${dataIndex}`}>
-        <PartialRing x={x} y={y} />
-      </G>
+  const lastDrawn = points.findLast(({ day }) => day !== null)?.hour;
+  const endOfLine = ({ seriesKey, dataIndex, x, y }) =>
+    seriesKey === 'day' &&
+    dataIndex === lastDrawn && (
+      <Circle testID={`line-ends-${lastDrawn}`} cx={x} cy={y} r={3.5} fill={palette.green.mark} />
     );
 
   return (
     <ChartFrame
+      height={HEIGHT}
       accessible
       focusable
       accessibilityRole="adjustable"
@@ -71,11 +72,11 @@ export function HourlyChart({ hourly, partialHours, hour, summary, hourText, onP
             xKey="hour"
             series={Object.values(linesFor(palette))}
             curve="monotone"
-            yDomain={axisFromZero(points.flatMap(({ finished, partial, lastWeek }) => [finished, partial, lastWeek]))}
+            yDomain={axisFromZero(points.flatMap(({ day, lastWeek }) => [day, lastWeek]))}
             yAxisLabelWidth={Y_LABEL_WIDTH}
             labelStrategy="show"
             formatXLabel={(label) => (label % 6 === 0 ? formatHour(label) : '')}
-            renderDot={ring}
+            renderDot={endOfLine}
             selectedIndex={hour}
             activeDot={{ radius: 4.5, fill: 'background', stroke: 'series', strokeWidth: 2.5 }}
             crosshair={{ color: palette.muted, opacity: 0.5 }}

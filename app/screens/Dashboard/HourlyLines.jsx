@@ -1,22 +1,13 @@
-// The chart's three lines, and the key that explains them.
-import Svg, { Circle, Line } from 'react-native-svg';
+// The chart's two lines, and the key that explains them.
+import Svg, { Line } from 'react-native-svg';
 import { Row } from '../../components/common/Layout';
 import { Text } from '../../components/common/Text';
-import { CORNER, GAP } from '../../constants/layout';
-import { themedStyles, usePalette } from '../../context/Appearance';
+import { usePalette } from '../../context/Appearance';
 
 export const linesFor = ({ green, muted }) => ({
   lastWeek: { yKey: 'lastWeek', color: muted, strokeWidth: 1.5, strokeDasharray: [5, 5] },
-  partial: {
-    yKey: 'partial',
-    color: green.mark,
-    strokeWidth: 2,
-    strokeDasharray: [0.5, 4],
-    area: true,
-    areaFill: { fromOpacity: 0.12, toOpacity: 0.02 },
-  },
-  finished: {
-    yKey: 'finished',
+  day: {
+    yKey: 'day',
     color: green.mark,
     strokeWidth: 2.5,
     area: true,
@@ -24,14 +15,9 @@ export const linesFor = ({ green, muted }) => ({
   },
 });
 
-export function PartialRing({ x, y }) {
-  const palette = usePalette();
-  return <Circle cx={x} cy={y} r={3} fill={palette.card} stroke={palette.green.mark} strokeWidth={1.5} />;
-}
-
-function KeyPill({ word, line: { color, strokeWidth, strokeDasharray }, children }) {
+function KeyEntry({ word, line: { color, strokeWidth, strokeDasharray } }) {
   return (
-    <Row gap="tight" style={useStyles().pill}>
+    <Row gap="tight">
       <Svg width={18} height={10} aria-hidden>
         <Line
           x1={1.5}
@@ -43,34 +29,27 @@ function KeyPill({ word, line: { color, strokeWidth, strokeDasharray }, children
           strokeDasharray={strokeDasharray}
           strokeLinecap="round"
         />
-        {children}
       </Svg>
-      <Text type="label" tone="muted">
+      <Text type="caption" tone="muted">
         {word}
       </Text>
     </Row>
   );
 }
 
-export function HourlyKey({ day, lastWeek }) {
+export function HourlyKey({ day, before, note }) {
   const lines = linesFor(usePalette());
   return (
-    <Row wrap gap="tight" style={useStyles().key}>
-      <KeyPill word={day} line={lines.finished} />
-      <KeyPill word="Partial" line={lines.partial}>
-        <PartialRing x={9} y={5} />
-      </KeyPill>
-      {lastWeek && <KeyPill word="Last week" line={lines.lastWeek} />}
+    <Row spread wrap>
+      <Row wrap gap="medium">
+        <KeyEntry word={day} line={lines.day} />
+        {before && <KeyEntry word={before} line={lines.lastWeek} />}
+      </Row>
+      {note && (
+        <Text type="caption" tone="muted">
+          {note}
+        </Text>
+      )}
     </Row>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  key: { justifyContent: 'center' },
-  pill: {
-    paddingHorizontal: GAP.small,
-    paddingVertical: GAP.tight,
-    borderRadius: CORNER.round,
-    backgroundColor: palette.panel,
-  },
-}));

@@ -2,39 +2,20 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, CardHeading } from '../../components/common/Card';
 import { Chip } from '../../components/common/Chip';
-import { EmptyState } from '../../components/common/EmptyState';
 import { Icon } from '../../components/common/Icon';
 import { Row } from '../../components/common/Layout';
 import { Tappable } from '../../components/common/Tappable';
+import { Text } from '../../components/common/Text';
 import { AlertRow } from '../../components/forecourt/AlertRow';
-import { UNCLEARED_FAULT } from '../../constants/labels';
 import { GAP } from '../../constants/layout';
 import { useNavigateTo } from '../../hooks/useNavigateTo';
-import { pluralize, formatNumber } from '../../utils/figures';
+import { formatNumber } from '../../utils/figures';
 
-/** With nothing open, it is still not all clear while a fault lasts or a site cannot be heard. */
-function NoneOpen({ faults, silent }) {
-  const doubts = [
-    faults && `${pluralize(faults, 'acknowledged fault is', 'acknowledged faults are')} still to be cleared.`,
-    silent && `${pluralize(silent, 'silent gateway')} cannot send alerts.`,
-  ].filter(Boolean);
-  return doubts.length === 0 ? (
-    <EmptyState icon="check-circle" tone="green" title="All clear" advice="No open alerts." />
-  ) : (
-    <EmptyState
-      icon={faults ? UNCLEARED_FAULT.icon : 'radio'}
-      tone="amber"
-      title="No open alerts"
-      advice={doubts.join(' ')}
-    />
-  );
-}
-
+/** `openAlerts` has the counts. It is missing when the phone knows only some of a site's alerts. */
 export const NewestAlertsCard = memo(function NewestAlertsCard({
   alerts,
-  openAlerts: { total, critical },
-  faults,
-  silent,
+  openAlerts: { total, critical } = {},
+  clearedUnseen,
   site,
   onAcknowledge,
 }) {
@@ -42,23 +23,28 @@ export const NewestAlertsCard = memo(function NewestAlertsCard({
   return (
     <Card testID="newest-alerts" style={styles.snug}>
       <Tappable
-        label={`Newest alerts: ${total} open, ${critical} critical`}
+        label={total === undefined ? 'Newest alerts' : `Newest alerts: ${total} open, ${critical} critical`}
         accessibilityHint="Opens all alerts"
-        onPress={() => navigateTo.alerts({ site })}
+        onPress={() => navigateTo.alerts({ site, clearedUnseen: total === 0 && clearedUnseen > 0 })}
         style={styles.lead}
       >
         <CardHeading icon="bell" title="Alerts">
           <Row gap="tight" wrap>
+            {total === 0 && (
+              <Text type="label" tone="muted">
+                No open alerts
+              </Text>
+            )}
             {total > 0 && <Chip word={`${formatNumber(total)} open`} />}
             {critical > 0 && <Chip tone="red" word={`${formatNumber(critical)} critical`} />}
+            {clearedUnseen > 0 && <Chip tone="amber" word={`${formatNumber(clearedUnseen)} cleared unseen`} />}
             <Icon name="chevron-right" />
           </Row>
         </CardHeading>
       </Tappable>
       {alerts.map((alert) => (
-        <AlertRow key={alert.id} alert={alert} onOpen={navigateTo.dispenser} onAcknowledge={onAcknowledge} />
+        <AlertRow key={alert.id} alert={alert} onOpen={navigateTo.subjectOf} onAcknowledge={onAcknowledge} />
       ))}
-      {total === 0 && <NoneOpen faults={faults} silent={silent} />}
     </Card>
   );
 });

@@ -1,67 +1,68 @@
 import { memo } from 'react';
-import { Row } from '../../components/common/Layout';
+import { useWindowDimensions } from 'react-native';
+import { Column } from '../../components/common/Layout';
+import { Sparkline } from '../../components/common/Sparkline';
 import { Tappable } from '../../components/common/Tappable';
 import { Text } from '../../components/common/Text';
 import { GAP } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
-import { pluralize, formatAmount, formatMoney, formatVolume, isSameFigure } from '../../utils/figures';
-import { formatDay } from '../../utils/times';
-import { joinWithDots } from '../../utils/words';
-import { Change, SiteCaveats } from './SiteNotes';
+import { useLargeText } from '../../hooks/useLargeText';
+import { formatCharged, formatMoney, formatWholeLitres, pluralize } from '../../utils/figures';
+import { Change } from './Change';
+import { knownReasons, reasonAtSite, REASONS } from './reasons';
 
-export const SiteRow = memo(function SiteRow({ site, dated, onChoose }) {
+// In a list of sites, what the pumps charged is shown only past this share of the amount.
+const NOTABLE_DIFFERENCE = 0.0001;
+
+function Reason({ site }) {
+  const [worst, ...others] = knownReasons(site.reasons);
+  if (!worst && site.change !== null) return <Change {...site} />;
+  return (
+    <Text type="label" tone={worst ? REASONS[worst.kind].tone : 'muted'}>
+      {worst ? reasonAtSite(worst, site) : pluralize(site.sales, 'sale')}
+      {others.length > 0 && <Text type="caption" tone="muted">{` +${others.length}`}</Text>}
+    </Text>
+  );
+}
+
+export const SiteRow = memo(function SiteRow({ site, onChoose }) {
   const styles = useStyles();
+  const largeText = useLargeText();
+  const hasRoomForCurve = useWindowDimensions().width >= 350 && !largeText;
   const { currency, amount, gatewayAmount } = site;
   return (
     <Tappable
       testID="site-row"
       accessibilityHint="Shows only this site"
       onPress={() => onChoose(site)}
-      style={styles.row}
+      style={[styles.row, !largeText && styles.across]}
     >
-      <Row wrap style={styles.lead}>
-        <Text type="strong" style={styles.name}>
+      <Column fill={!largeText}>
+        <Text type="strong" numberOfLines={largeText ? 3 : 1}>
           {site.name}
         </Text>
-        <Text type="strong" style={styles.figure}>
-          {formatVolume(site.volume)}
-        </Text>
-      </Row>
-      <Row wrap style={styles.line}>
+        <Reason site={site} />
+      </Column>
+      {hasRoomForCurve && (
+        <Sparkline values={site.curve} length={24} tone={site.trend === 'down' ? 'amber' : 'green'} />
+      )}
+      <Column style={styles.figures}>
+        <Text type="strong">{formatWholeLitres(site.volume)}</Text>
         <Text type="caption" tone="muted">
-          {joinWithDots(
-            dated && formatDay(site.date),
-            pluralize(site.sales, 'sale'),
-            `${site.available} of ${site.dispensers} available`,
-          )}
-        </Text>
-        <Text type="label" style={styles.figure}>
           {formatMoney(amount, currency)}
         </Text>
-      </Row>
-      <Row wrap style={styles.turned}>
-        {!isSameFigure(amount, gatewayAmount) && (
+        {Math.abs(gatewayAmount - amount) > amount * NOTABLE_DIFFERENCE && (
           <Text type="caption" tone="muted">
-            charged {formatAmount(gatewayAmount, currency)}
+            {formatCharged(site)}
           </Text>
         )}
-        <Row style={styles.change}>
-          <Change percent={site.change} />
-        </Row>
-      </Row>
-      <SiteCaveats site={site} style={styles.caveats} />
+      </Column>
     </Tappable>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  row: { paddingVertical: GAP.medium, borderTopWidth: 1, borderTopColor: palette.hairline },
-  lead: { alignItems: 'flex-start', rowGap: 0, marginBottom: 2 },
-  name: { flexGrow: 1, flexBasis: '55%' },
-  line: { rowGap: 0 },
-  figure: { marginLeft: 'auto' },
-  // Reversed, so that what the pumps charged stays right under the amount when the line wraps.
-  turned: { flexDirection: 'row-reverse', rowGap: 0 },
-  change: { marginRight: 'auto' },
-  caveats: { marginTop: 6 },
+  row: { paddingVertical: 10, borderTopWidth: 1, borderTopColor: palette.hairline },
+  across: { flexDirection: 'row', alignItems: 'center', gap: GAP.small },
+  figures: { minWidth: 104, alignItems: 'flex-end' },
 }));

@@ -2,7 +2,13 @@ import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Pills } from '../../components/common/Pills';
 import { siteSortChosen } from '../../store/session';
-import { SITE_SORTS } from './siteOrder';
+
+const SITE_SORTS = {
+  attention: { word: 'Needs attention' },
+  volume: { word: 'Volume' },
+  change: { word: 'Change' },
+  name: { word: 'Name' },
+};
 
 export const SiteSort = memo(function SiteSort() {
   const dispatch = useDispatch();

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Card } from '../../components/common/Card';
-import { Row, Column } from '../../components/common/Layout';
+import { Column, Row } from '../../components/common/Layout';
 import { STATUSES } from '../../constants/labels';
 import { CORNER } from '../../constants/layout';
 import { usePalette } from '../../context/Appearance';
@@ -12,33 +12,24 @@ function Block({ width = '100%', height = 14, corner = 'panel' }) {
 /** The Dashboard's outline, shown until its first reading comes. */
 export function Skeleton() {
   return (
-    <Column gap="gutter" accessible role="progressbar" aria-label="Loading the Dashboard">
+    <Column gap="medium" accessible role="progressbar" aria-label="Loading the Dashboard">
+      <Block width="30%" height={18} />
       <Card>
         <Row spread>
           {Object.keys(STATUSES).map((status) => (
             <Column key={status} fill gap="small" style={{ alignItems: 'center' }}>
-              <Block width={32} height={32} corner="round" />
               <Block width={28} height={24} />
               <Block width={44} />
             </Column>
           ))}
         </Row>
         <Block height={6} />
-        <Block width="45%" />
       </Card>
       <Card>
         <Block width="30%" height={20} />
         <Block width="55%" height={32} />
-        <Block height={64} />
-        {['50%', '40%', '55%'].map((width) => (
-          <Column key={width} gap="small">
-            <Row spread>
-              <Block width={width} height={18} />
-              <Block width="25%" height={18} />
-            </Row>
-            <Block width="60%" />
-          </Column>
-        ))}
+        <Block height={148} />
+        <Block height={56} />
       </Card>
     </Column>
   );

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/common/Card';
-import { TintedIcon } from '../../components/common/Icon';
-import { Row, Column } from '../../components/common/Layout';
+import { Icon } from '../../components/common/Icon';
+import { Row } from '../../components/common/Layout';
 import { Tappable } from '../../components/common/Tappable';
 import { Text } from '../../components/common/Text';
 import { STATUSES } from '../../constants/labels';
@@ -19,10 +19,12 @@ function StatusTile({ status, count, crowded, onPress }) {
   const flexBasis = TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TILE_SCALE);
   return (
     <Tappable label={`${word}: ${count}`} onPress={onPress} style={[styles.tile, { flexBasis }]}>
-      <TintedIcon name={icon} tone={tone} />
-      <Text type={crowded ? 'section' : 'title'} tone={count ? 'ink' : 'muted'} style={styles.count}>
-        {formatNumber(count)}
-      </Text>
+      <View style={crowded ? styles.stacked : styles.beside}>
+        <Icon name={icon} tone={count ? tone : 'muted'} size={14} />
+        <Text type={crowded ? 'section' : 'title'} tone={count ? 'ink' : 'muted'} numberOfLines={1}>
+          {formatNumber(count)}
+        </Text>
+      </View>
       <Text type="label" tone="muted" maxFontSizeMultiplier={MAX_TILE_SCALE}>
         {word}
       </Text>
@@ -49,7 +51,7 @@ function ShareBar({ counts }) {
 
 export const StatusCard = memo(function StatusCard({ counts, available, site }) {
   const navigateTo = useNavigateTo();
-  const crowded = Object.values(counts).some((count) => count >= 1000);
+  const crowded = Object.values(counts).some((count) => count >= 100);
   return (
     <Card style={styles.snug}>
       <Row wrap style={styles.tiles}>
@@ -63,25 +65,23 @@ export const StatusCard = memo(function StatusCard({ counts, available, site }) 
           />
         ))}
       </Row>
-      <Column gap="small" style={styles.foot}>
+      <Row gap="medium" style={styles.foot}>
         <ShareBar counts={counts} />
-        <Text tone="muted">
-          <Text type="strong">
-            {formatNumber(available)} of {formatNumber(fleetSize(counts))}
-          </Text>{' '}
-          available
+        <Text type="label" tone="muted">
+          {formatNumber(available)} of {formatNumber(fleetSize(counts))} available
         </Text>
-      </Column>
+      </Row>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  snug: { paddingHorizontal: GAP.tight, paddingBottom: GAP.medium },
+  snug: { gap: 6, paddingHorizontal: GAP.tight, paddingVertical: 10 },
   tiles: { columnGap: 0, rowGap: GAP.small },
   tile: { flexGrow: 1, alignItems: 'center' },
-  count: { marginTop: GAP.tight },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: GAP.tight },
+  stacked: { alignItems: 'center' },
   foot: { paddingHorizontal: GAP.medium },
-  bar: { flexDirection: 'row', gap: 2, height: 6 },
+  bar: { flex: 1, minWidth: 60, flexDirection: 'row', gap: 2, height: 6 },
   share: { flexBasis: 0, minWidth: 6, borderRadius: CORNER.round },
 });

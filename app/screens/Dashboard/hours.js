@@ -1,37 +1,48 @@
 // Turns the reading's 24 hours into what the chart draws and says.
 import { formatVolume } from '../../utils/figures';
 import { formatHour } from '../../utils/times';
-import { joinWithCommas } from '../../utils/words';
 
 export const LAST_HOUR = 23;
 
 export const withinDay = (hour) => Math.min(LAST_HOUR, Math.max(0, hour));
 
+/**
+ * An hour is `complete` once some site has finished it, and is then set against just those sites' last week. It is
+ * `partial` until every site has.
+ */
+export const hoursOf = ({ hourly, partialHours, likeForLike }) =>
+  hourly.map(({ hour, volume, lastWeekVolume }) => ({
+    hour,
+    volume,
+    lastWeek: likeForLike[hour] ?? lastWeekVolume,
+    complete: hour < likeForLike.length,
+    partial: partialHours.includes(hour),
+  }));
+
 const litres = (volume) => (volume === null ? null : Number(volume));
 
-/** A point for each hour. `partial` also holds the finished hours beside a partial one, so that the two lines meet. */
-export function chartPoints(hourly, partialHours) {
-  return hourly.map(({ hour, volume, lastWeekVolume }) => ({
+/** The day's line stops at its last complete hour. Part of an hour, drawn beside whole ones, would look like a slump. */
+export const chartPoints = (hours) =>
+  hours.map(({ hour, volume, lastWeek, complete }) => ({
     hour,
-    finished: partialHours.includes(hour) ? null : litres(volume),
-    partial: partialHours.some((other) => Math.abs(other - hour) <= 1) ? litres(volume) : null,
-    lastWeek: litres(lastWeekVolume),
+    day: complete ? litres(volume) : null,
+    lastWeek: litres(lastWeek),
   }));
+
+/** The hour to show at first: the latest that has begun, or the peak of a day that is over. */
+export function latestHour(hours, peakHour) {
+  if (hours[LAST_HOUR].complete && peakHour !== null) return peakHour;
+  const running = hours.find(({ complete }) => !complete) ?? hours[LAST_HOUR];
+  return running.volume === null ? withinDay(running.hour - 1) : running.hour;
 }
-
-/** The hour with the most volume, or undefined on a day with none. */
-export const peakOf = (hourly) =>
-  hourly.reduce((peak, entry) => (Number(entry.volume) > Number(peak?.volume ?? 0) ? entry : peak), undefined);
-
-export const latestHour = (hourly) => hourly.findLast(({ volume }) => volume !== null)?.hour ?? 0;
 
 export const hourSpan = (hour) => `${formatHour(hour)}–${formatHour(hour + 1)}`;
 
-export const hourVolume = ({ volume }) => (volume === null ? 'Not reached' : formatVolume(volume));
+export const hourVolume = ({ volume, partial }) =>
+  volume === null ? 'Nothing heard yet' : formatVolume(volume) + (partial ? ' so far' : '');
 
-export const spokenHour = (entry, partial) =>
-  joinWithCommas(
-    hourSpan(entry.hour),
-    partial ? `${hourVolume(entry)} so far` : hourVolume(entry),
-    entry.lastWeekVolume && `last week ${formatVolume(entry.lastWeekVolume)}`,
-  );
+/** The same hour a week earlier, in words. It is not set beside an hour that has only begun. */
+export function hourBefore({ volume, lastWeek, complete }, before) {
+  if (lastWeek === null) return null;
+  return complete || volume === null ? `${before} ${formatVolume(lastWeek)}` : 'Compared once the hour is in';
+}

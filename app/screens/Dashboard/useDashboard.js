@@ -1,22 +1,42 @@
-import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServerNow } from '../../hooks/useServerNow';
+import { dashboardDateChosen } from '../../store/activity';
 import { endpoints } from '../../store/endpoints';
 import { dashboardSiteChosen } from '../../store/session';
-import { formatDay, formatSpan } from '../../utils/times';
+import { dateOf, formatDate, formatSpan, formatWeekday, wallTime } from '../../utils/times';
+import { knownDashboard } from './fallbacks';
 
-function dateLabelOf(reading, now) {
-  if (!reading?.dayEndsAt || now < Date.parse(reading.dayEndsAt)) return null;
-  const dates = reading.sites.map((site) => site.date).sort();
-  return formatSpan(dates[0], dates.at(-1), formatDay);
+const SITES_SHOWN = 5;
+
+const isOver = (reading, now) => now >= Date.parse(reading?.dayEndsAt);
+
+/** Names a reading's day unless it is today: a `date` that was asked for, or one that midnight has passed by. */
+export function useDateLabel(date, reading) {
+  const now = useServerNow();
+  if (date) return date.slice(0, 4) === wallTime(now).slice(0, 4) ? formatWeekday(date) : formatDate(date);
+  return isOver(reading, now) ? formatSpan(reading.dates[0], reading.dates.at(-1), formatWeekday) : null;
 }
 
-/** The Dashboard's reading for the remembered site. `dateLabel` names its date once a site's midnight has passed it by. */
+/** The Dashboard's reading for the remembered site, and for `date`, which is undefined for today. */
 export function useDashboard() {
   const dispatch = useDispatch();
   const site = useSelector((state) => state.session.dashboardSite);
-  const live = useLiveQuery(endpoints.dashboard, { siteId: site?.id });
-  const chooseSite = useCallback((chosen) => dispatch(dashboardSiteChosen(chosen)), [dispatch]);
-  return { live, site, chooseSite, dateLabel: dateLabelOf(live.data, useServerNow()) };
+  const sort = useSelector((state) => state.session.siteSort);
+  const date = useSelector((state) => state.activity.dashboardDate);
+  const live = useLiveQuery(
+    endpoints.dashboard,
+    { siteId: site?.id, date, sort, limit: SITES_SHOWN },
+    { fallback: knownDashboard },
+  );
+  const now = useServerNow();
+  return {
+    live,
+    site,
+    date,
+    today: (!isOver(live.data, now) && live.data?.today) || dateOf(wallTime(now)),
+    dateLabel: useDateLabel(date, live.data),
+    chooseSite: (chosen) => dispatch(dashboardSiteChosen(chosen)),
+    chooseDate: (chosen) => dispatch(dashboardDateChosen(chosen)),
+  };
 }

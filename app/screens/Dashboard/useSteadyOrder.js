@@ -1,6 +1,4 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
-import { keepPlaces, sortSites } from './siteOrder';
 
 export const HOLD_MS = 10_000;
 
@@ -22,14 +20,17 @@ export function useRecentTouch() {
   };
 }
 
-/** The sites in the chosen order. While `steady`, their figures change but their places don't. */
-export function useSteadyOrder(sites, steady) {
-  const sort = useSelector((state) => state.session.siteSort);
-  const sorted = useMemo(() => sortSites(sites, sort), [sites, sort]);
+/** `sites` in the places that they have in `earlier`, with newcomers last. */
+function keepPlaces(sites, earlier) {
+  const places = new Map(earlier.map((site, place) => [site.id, place]));
+  const placeOf = (site) => places.get(site.id) ?? earlier.length;
+  return [...sites].sort((a, b) => placeOf(a) - placeOf(b));
+}
 
+/** Sites that the server has ordered by `sort`. While `steady`, their figures change but their places don't. */
+export function useSteadyOrder(sites, sort, steady) {
   const [held, setHeld] = useState(null);
-  if (steady && held?.sort !== sort) setHeld({ sort, sorted });
+  if (steady && (!held || held.sort !== sort)) setHeld({ sort, sites });
   if (!steady && held) setHeld(null);
-
-  return useMemo(() => (held ? keepPlaces(sorted, held.sorted) : sorted), [sorted, held]);
+  return useMemo(() => (held ? keepPlaces(sites, held.sites) : sites), [sites, held]);
 }
