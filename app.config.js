@@ -1,4 +1,4 @@
-// Adds the Google Maps key, a build-time setting, to app.json. Without one, Android draws a plain plot in place of a map.
+// Adds the Google Maps key, a build-time setting, to app.json. Without one, Android draws the bundled outlines.
 export default ({ config }) => {
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   return {

@@ -3,7 +3,8 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { ROOT, run } from './run.js';
 
-const SOURCES = /^(app|assets|validation|index\.js|app\.json|app\.config\.js|babel\.config\.cjs|package-lock\.json)$/;
+const SOURCES =
+  /^(app|assets|public|validation|index\.js|app\.json|app\.config\.js|babel\.config\.cjs|package-lock\.json)$/;
 const STAMP = join(ROOT, 'dist/.sources');
 
 function filesUnder(path) {
@@ -18,6 +19,25 @@ function digestOfSources() {
   return hash.digest('hex');
 }
 
+/** The service worker keeps the app's own files, so that it opens offline. It never stores an API reply. */
+async function addServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: join(ROOT, 'dist'),
+    globPatterns: ['**/*.{html,js,ttf,png,ico}', 'manifest.json'],
+    globIgnores: [],
+    swDest: join(ROOT, 'dist/sw.js'),
+    importScripts: ['notificationTaps.js'],
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    maximumFileSizeToCacheInBytes: 20_000_000,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+}
+
 /** Builds the app for browsers into dist/, unless it was already built from these sources. */
 export async function buildForBrowsers() {
   const digest = digestOfSources();
@@ -27,5 +47,6 @@ export async function buildForBrowsers() {
     env: { NODE_ENV: 'production', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined },
     stdout: process.stderr,
   });
+  await addServiceWorker();
   writeFileSync(STAMP, digest);
 }

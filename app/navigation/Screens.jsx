@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useSelector } from 'react-redux';
@@ -25,6 +26,7 @@ import { SiteEditor } from '../screens/SitesAdmin/SiteEditor';
 import { TransactionDetail } from '../screens/TransactionDetail';
 import { UsersAdmin } from '../screens/UsersAdmin';
 import { UserEditor } from '../screens/UsersAdmin/UserEditor';
+import { linking } from './linking';
 import { Tabs } from './Tabs';
 
 const operator = {
@@ -67,13 +69,20 @@ export function Screens() {
   const role = useSelector((state) => state.session.user?.role ?? 'nobody');
   const dark = palette.scheme === 'dark';
 
+  // A link that the app was opened with waits for the first sign-in. After a sign-out, the next user starts afresh.
+  const [phase, setPhase] = useState('opened');
+  if (phase === 'opened' && role !== 'nobody') setPhase('signed in');
+  if (phase === 'signed in' && role === 'nobody') setPhase('signed out');
+
   return (
     <NavigationContainer
+      linking={linking}
       documentTitle={WINDOW_TITLE}
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: palette.page } }}
     >
       <StatusBar style={dark ? 'light' : 'dark'} />
       <Navigator
+        UNSTABLE_routeNamesChangeBehavior={phase === 'signed out' ? 'firstMatch' : 'lastUnhandled'}
         screenLayout={withCrashBoundary}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(reducedMotion && { animation: 'none' }) }}
       >

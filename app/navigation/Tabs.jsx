@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon';
+import { withCrashBoundary } from '../components/screen/CrashBoundary';
 import { TYPE } from '../constants/typography';
 import { themedStyles, usePalette } from '../context/Appearance';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
@@ -31,6 +33,8 @@ export function Tabs() {
 
   return (
     <Navigator
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenLayout={withCrashBoundary}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.green.text,

@@ -1,11 +1,8 @@
 import { create } from 'axios';
-import { builtInOrigin, developmentOrigin } from './serverAddress';
 
 const TIMEOUT_MS = 15_000;
 
 export const UNREACHABLE = 'unreachable';
-
-export const ORIGIN = builtInOrigin() ?? developmentOrigin();
 
 export const client = create({
   timeout: TIMEOUT_MS,
@@ -20,8 +17,7 @@ export const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } :
  * Calls the API at `origin`. A token comes only with the origin that gave it, so it can go to no other server.
  * Gives `{ data }` or `{ error: { status, code, message, fields } }`, and never throws.
  */
-export async function request(credentials, config) {
-  const { origin, token } = credentials?.origin ? credentials : { origin: ORIGIN, token: credentials };
+export async function request({ origin, token }, config) {
   try {
     const { data } = await client({ ...config, baseURL: `${origin}/api`, headers: bearer(token) });
     return { data };

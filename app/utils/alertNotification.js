@@ -1,6 +1,6 @@
 import { SEVERITIES } from '../constants/labels';
 import { pluralize } from './figures';
-import { joinWithDots } from './words';
+import { joinWithDots, placeOf } from './words';
 
 export const SIGNED_OUT = {
   id: 'signed-out',
@@ -20,7 +20,7 @@ function wordsForOne(alert) {
   const { word } = SEVERITIES[alert.severity];
   return {
     title: `${word}${hasCleared(alert) ? ', now cleared' : ''}: ${alert.message}`,
-    body: joinWithDots(alert.dispenserName, alert.siteName),
+    body: joinWithDots(...placeOf(alert)),
   };
 }
 

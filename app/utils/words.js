@@ -11,3 +11,12 @@ export function matchesSearch(text, typed) {
   const searched = searchKey(text);
   return typed.split(/\s+/).every((word) => searched.includes(searchKey(word)));
 }
+
+/** Where an alert is: its dispenser, if it has one, and its site. */
+export const placeOf = ({ dispenserName, pump, siteName }) => [
+  dispenserName ?? (pump && `Pump ${pump} (not set up)`),
+  siteName,
+];
+
+/** Names a dispenser beyond doubt, for a confirmation. */
+export const describePump = ({ name, pumpNumber, siteName }) => `${name} (pump number ${pumpNumber}) at ${siteName}`;

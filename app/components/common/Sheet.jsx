@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTRED_COLUMN, CORNER, GAP } from '../../constants/layout';
@@ -15,6 +17,10 @@ export function Sheet({ title, tall = false, unsaved = false, onClose, children 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
+
+  // A modal would otherwise stay over whichever screen a notification or a link opens.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Modal

@@ -1,39 +1,64 @@
 import { memo } from 'react';
 import { SEVERITIES } from '../../constants/labels';
-import { joinWithDots, joinWithCommas } from '../../utils/words';
+import { formatNumber } from '../../utils/figures';
+import { formatClock, formatDay } from '../../utils/times';
+import { joinWithCommas, joinWithDots, placeOf } from '../../utils/words';
 import { ListRow } from '../common/ListRow';
 import { RoundButton } from '../common/RoundButton';
 import { Text } from '../common/Text';
 import { TimeAgo } from './TimeAgo';
 
+const formatDayAndClock = (wall) => `${formatDay(wall)}, ${formatClock(wall)}`;
+
+function Notes({ alert: { state, clearedUnseen, ackByEmail, ackNote, earlierNotes } }) {
+  const current = state !== 'open' && !clearedUnseen;
+  const lines = [
+    ...earlierNotes.map(({ by, note }) => `Earlier, ${by}: “${note}”`),
+    !current && ackNote && `Earlier, ${ackByEmail}: “${ackNote}”`,
+    current && ackByEmail && `Acknowledged by ${ackByEmail}${ackNote ? `: “${ackNote}”` : ''}`,
+  ].filter(Boolean);
+  return lines.length > 0 ? <Text type="caption">{lines.slice(-3).join('\n')}</Text> : null;
+}
+
+/** `onOpen` is given the alert. */
 export const AlertRow = memo(function AlertRow({ alert, onOpen, onAcknowledge }) {
   const { word, icon, tone } = SEVERITIES[alert.severity];
-  const label = `Acknowledge ${joinWithCommas(alert.message, alert.dispenserName, alert.siteName)}`;
-
+  const { state, message, count, clearedUnseen } = alert;
+  const cleared = state === 'resolved';
+  const label = `Acknowledge ${joinWithCommas(message, ...placeOf(alert))}`;
   return (
     <ListRow
       testID="alert-row"
       icon={icon}
-      tone={tone}
-      title={alert.message}
-      subtitle={joinWithDots(alert.dispenserName, alert.siteName)}
-      onPress={onOpen && (() => onOpen(alert.dispenserId))}
+      tone={cleared && !clearedUnseen ? 'grey' : tone}
+      title={message}
+      subtitle={joinWithDots(...placeOf(alert))}
+      onPress={onOpen && (() => onOpen(alert))}
       control={
-        alert.state === 'open' && <RoundButton icon="check" label={label} onPress={() => onAcknowledge(alert)} />
+        (state === 'open' || clearedUnseen) && (
+          <RoundButton icon="check" label={label} onPress={() => onAcknowledge(alert)} />
+        )
       }
     >
       <Text type="caption" tone="muted">
         <Text type="label" tone={tone}>
           {word}
         </Text>{' '}
-        · <TimeAgo time={alert.raisedAt} />
+        · {cleared ? formatDayAndClock(alert.localRaisedAt) : <TimeAgo time={alert.raisedAt} />}
+        {count > 1 && ` · ${formatNumber(count)} times`}
       </Text>
-      {alert.state === 'acknowledged' && (
-        <Text type="caption">
-          Acknowledged by {alert.ackByEmail}
-          {alert.ackNote && `: “${alert.ackNote}”`}
+      {cleared && (
+        <Text type="caption" tone="muted">
+          {alert.replacedBy ? 'Replaced by a worse alert' : `Cleared${clearedUnseen ? ' unseen' : ''}`}{' '}
+          {formatDayAndClock(alert.localResolvedAt)}
         </Text>
       )}
+      {alert.clearsAt && (
+        <Text type="caption">
+          The site sent a clear that is dated before this alert. It takes effect after a day with no new report.
+        </Text>
+      )}
+      <Notes alert={alert} />
     </ListRow>
   );
 });

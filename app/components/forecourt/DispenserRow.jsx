@@ -5,6 +5,7 @@ import { Chip } from '../common/Chip';
 import { Row } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
+import { LockNote } from './LockNote';
 import { TimeAgo } from './TimeAgo';
 
 export function LastSeen({ dispenser: { lastSeenAt } }) {
@@ -28,6 +29,7 @@ export function FaultChip({ dispenser }) {
 
 export const DispenserRow = memo(function DispenserRow({ dispenser, onOpen }) {
   const status = STATUSES[dispenser.status];
+  const offline = dispenser.status === 'offline';
   return (
     <ListRow
       testID="dispenser-row"
@@ -41,12 +43,14 @@ export const DispenserRow = memo(function DispenserRow({ dispenser, onOpen }) {
       <Row spread wrap>
         <LastSeen dispenser={dispenser} />
         {dispenser.currentVolume && (
-          <Text type="label" tone="green">
+          <Text type="label" tone={offline ? 'muted' : 'green'}>
+            {offline && 'Last known '}
             {formatVolume(dispenser.currentVolume)}
           </Text>
         )}
         <FaultChip dispenser={dispenser} />
       </Row>
+      <LockNote lock={dispenser.lock} />
     </ListRow>
   );
 });

@@ -1,4 +1,5 @@
 import { endpoints } from '../../store/endpoints';
+import { knownSites } from '../../store/fallbacks';
 import { Filter } from '../forms/Filter';
 
 export const siteOption = ({ id, name, archived }) => ({ id, name, detail: archived && 'Archived' });
@@ -11,6 +12,7 @@ export function SiteFilter({ includeArchived, ...props }) {
       icon="map-pin"
       endpoint={endpoints.sites}
       args={{ includeArchived }}
+      fallback={knownSites}
       toOption={siteOption}
       {...props}
     />

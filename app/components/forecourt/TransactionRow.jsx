@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { SALE_FLAGS } from '../../constants/saleFlags';
-import { formatMoney, formatVolume } from '../../utils/figures';
+import { formatCharged, formatMoney, formatVolume } from '../../utils/figures';
 import { formatMoment } from '../../utils/times';
 import { joinWithDots } from '../../utils/words';
 import { Chip } from '../common/Chip';
@@ -24,8 +24,9 @@ export const TransactionRow = memo(function TransactionRow({ sale, onOpen }) {
         <Text type="caption" tone="muted">
           {formatMoment(sale.localEndedAt)}
         </Text>
+        {formatCharged(sale) && <Text type="caption">{formatCharged(sale)}</Text>}
         {voided && <Chip word="Voided" />}
-        {sale.flags.some((flag) => SALE_FLAGS[flag].tone === 'amber') && (
+        {sale.flags.some((flag) => SALE_FLAGS[flag]?.tone === 'amber') && (
           <Chip icon="flag" tone="amber" word="Flagged" />
         )}
       </Row>

@@ -4,8 +4,8 @@ import { Pill } from '../common/Pills';
 import { LoadingOrError } from '../screen/LoadStates';
 import { ChoiceSheet } from './ChoiceSheet';
 
-function FilterSheet({ label, everything, endpoint, args, toOption, value, onChange, onClose }) {
-  const live = useLiveQuery(endpoint, args, ONCE);
+function FilterSheet({ label, everything, endpoint, args, fallback, toOption, value, onChange, onClose }) {
+  const live = useLiveQuery(endpoint, args, { ...ONCE, fallback });
 
   function choose({ id, name }) {
     onClose();
@@ -28,7 +28,7 @@ function FilterSheet({ label, everything, endpoint, args, toOption, value, onCha
 /** A pill that narrows a screen to one item of a list on the server. `value` is `{ id, name }`, or null for all. */
 export function Filter({ icon, ...props }) {
   const [open, setOpen] = useState(false);
-  const word = props.value?.name ?? props.everything;
+  const word = props.value ? (props.value.name ?? `One ${props.label.toLowerCase()}`) : props.everything;
   return (
     <>
       <Pill

@@ -9,9 +9,10 @@ import { SubmitButton } from './SubmitButton';
 
 /**
  * A whole screen for a `useServerForm`. It asks before losing what was typed. Once saved it shows `result`, or else
- * goes back, as it also does when its record is `gone`.
+ * goes back, as it also does when its record is `gone`. Given a `confirmation`, `{ title, warning }`, it asks before saving.
  */
-export function FormScreen({ title, form, action = 'Save', result, footer, gone = false, children }) {
+export function FormScreen({ title, form, action = 'Save', result, footer, confirmation, gone = false, children }) {
+  const [confirming, setConfirming] = useState(false);
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(form.unsaved && !gone, ({ data }) => setLeaving(data.action));
@@ -31,9 +32,20 @@ export function FormScreen({ title, form, action = 'Save', result, footer, gone 
       ) : (
         <Scroller>
           {children}
-          <SubmitButton form={form} title={action} />
+          <SubmitButton form={form} title={action} onPress={confirmation ? () => setConfirming(true) : form.submit} />
           {footer}
         </Scroller>
+      )}
+      {confirming && (
+        <Sheet title={confirmation.title} onClose={() => setConfirming(false)}>
+          <Text>{confirmation.warning}</Text>
+          <Button
+            tone="red"
+            title={action}
+            busy={form.busy}
+            onPress={() => form.submit().then(() => setConfirming(false))}
+          />
+        </Sheet>
       )}
       {leaving && (
         <Sheet title="Discard your changes?" onClose={() => setLeaving(null)}>

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { CENTRED_COLUMN, GAP, TOUCH_SIZE } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
 import { Icon } from '../common/Icon';
-import { Row, Column } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
 import { AlertBell, LiveAlertBell } from './AlertBell';
@@ -47,10 +47,12 @@ export function TabScreen({ title, subtitle, actions, filters, live, alertCounts
 export function DetailScreen({ title, live, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const goBack = () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.replace(navigation.getState().routeNames[0]);
   return (
     <SafeAreaView style={styles.page}>
       <Row style={styles.detailBand}>
-        <Tappable label="Back" onPress={navigation.goBack} style={styles.corner}>
+        <Tappable label="Back" onPress={goBack} style={styles.corner}>
           <Icon name="arrow-left" tone="ink" size={22} />
         </Tappable>
         <Column fill>

@@ -11,12 +11,12 @@ export function AuditLog() {
     <PagedScreen
       title="Audit Log"
       endpoint={endpoints.audit}
-      row={({ summary, userEmail, at, reason }) => (
+      row={({ summary, userEmail, actor, at, reason }) => (
         <ListRow
           testID="audit-row"
           icon={userEmail ? 'user' : 'radio'}
           title={summary}
-          subtitle={joinWithDots(userEmail ?? 'The site', formatMoment(wallTime(at)))}
+          subtitle={joinWithDots(actor, formatMoment(wallTime(at)))}
         >
           {reason ? <Text type="caption">Reason: {reason}</Text> : null}
         </ListRow>

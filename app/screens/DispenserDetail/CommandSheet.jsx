@@ -1,11 +1,15 @@
 import { commandForm } from '../../../validation/forms';
+import { Button } from '../../components/common/Button';
+import { Panel } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { Sheet } from '../../components/common/Sheet';
 import { Text } from '../../components/common/Text';
+import { LockNote } from '../../components/forecourt/LockNote';
 import { TextField } from '../../components/forms/Field';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { useServerForm } from '../../hooks/useServerForm';
 import { endpoints } from '../../store/endpoints';
+import { describePump } from '../../utils/words';
 
 export const COMMANDS = {
   lock: {
@@ -26,10 +30,25 @@ export function CommandSheet({ type, dispenser, offline, onSent, onClose }) {
     onSaved: onSent,
   });
 
+  const unreachable = type === 'lock' && dispenser.status === 'offline';
+  if (unreachable && !form.unsaved) {
+    return (
+      <Sheet title="Dispenser offline" onClose={onClose}>
+        <Text>{describePump(dispenser)} can’t be locked from here until it is heard again. Lock it at the site.</Text>
+        <Button kind="tinted" title="Done" onPress={onClose} />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet title={`${word} ${dispenser.name}?`} unsaved={form.unsaved} onClose={onClose}>
+      {dispenser.lock && (
+        <Panel>
+          <LockNote type="medium" lock={dispenser.lock} />
+        </Panel>
+      )}
       <Text>
-        {dispenser.name} at {dispenser.siteName} {effect}
+        {describePump(dispenser)} {effect}
       </Text>
       <TextField
         form={form}

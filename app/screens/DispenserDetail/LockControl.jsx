@@ -2,52 +2,18 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { mayControl } from '../../../validation/permissions';
 import { Button } from '../../components/common/Button';
-import { Notice } from '../../components/common/Notice';
-import { Text } from '../../components/common/Text';
-import { TimeAgo } from '../../components/forecourt/TimeAgo';
 import { useAccountRefresh } from '../../hooks/useAccountRefresh';
+import { useOlderThan } from '../../hooks/useOlderThan';
 import { selectUser } from '../../store/session';
+import { CommandOutcome } from './CommandOutcome';
 import { COMMANDS, CommandSheet } from './CommandSheet';
 
-function Outcome({ command: { type, state, message, issuedAt } }) {
-  const { word } = COMMANDS[type];
-  const age = <TimeAgo time={issuedAt} />;
-  if (state === 'timed_out')
-    return (
-      <Notice
-        icon="clock"
-        tone="amber"
-        message={
-          <>
-            {word} sent {age} timed out: the site did not answer within 30 s.
-          </>
-        }
-      />
-    );
-  if (state === 'failed')
-    return (
-      <Notice
-        message={
-          <>
-            {word} sent {age} failed: {message ?? 'the site gave no reason.'}
-          </>
-        }
-      />
-    );
-  return (
-    <Text type="caption" tone="muted" align="center">
-      {state === 'pending' ? (
-        `${word} sent. Waiting up to 30 s for the site.`
-      ) : (
-        <>
-          {word} confirmed by the site {age}.
-        </>
-      )}
-    </Text>
-  );
-}
+const COMMAND_TIMEOUT_MS = 30_000;
 
-export function LockControl({ dispenser, offline }) {
+/** `live` is the reading that `dispenser` comes from. */
+export function LockControl({ dispenser, live }) {
+  const { offline } = live;
+  const clockSkew = useSelector((state) => state.session.clockSkew);
   useAccountRefresh();
   const user = useSelector(selectUser);
   const [confirming, setConfirming] = useState(null);
@@ -56,7 +22,10 @@ export function LockControl({ dispenser, offline }) {
 
   // The command just sent counts until a reading includes it, so the button is never free in between.
   const command = sent && !(dispenser.command?.issuedAt >= sent.issuedAt) ? sent : dispenser.command;
-  const pending = command?.state === 'pending';
+  const timeIsUp = useOlderThan(command && Date.parse(command.issuedAt) - clockSkew, COMMAND_TIMEOUT_MS);
+  const overdue = timeIsUp && (offline || live.stale);
+  const pending = command?.state === 'pending' && !overdue;
+  const changedSince = !pending && dispenser.lockChangedAtSite && dispenser.lockChangedAt >= command?.issuedAt;
   const type = dispenser.lockedFlag ? 'unlock' : 'lock';
 
   function finish(created) {
@@ -77,7 +46,7 @@ export function LockControl({ dispenser, offline }) {
           onPress={() => setConfirming(type)}
         />
       )}
-      {command && <Outcome command={command} />}
+      {command && !changedSince && <CommandOutcome command={command} overdue={overdue} />}
       {confirming && (
         <CommandSheet
           type={confirming}

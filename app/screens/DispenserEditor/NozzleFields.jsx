@@ -2,6 +2,8 @@ import { useFieldArray } from 'react-hook-form';
 import { MAX_NOZZLES } from '../../../validation/forms';
 import { Button } from '../../components/common/Button';
 import { Card, CardHeading } from '../../components/common/Card';
+import { Column } from '../../components/common/Layout';
+import { Text } from '../../components/common/Text';
 import { TextField } from '../../components/forms/Field';
 import { FieldPair } from '../../components/forms/FieldPair';
 
@@ -19,7 +21,12 @@ export function NozzleFields({ form, currency }) {
 
   return (
     <>
-      <CardHeading title="Nozzles" />
+      <Column>
+        <CardHeading title="Nozzles" />
+        <Text type="caption" tone="muted">
+          A price here does not reprice the pump. It is shown only until the nozzle’s first sale.
+        </Text>
+      </Column>
       {fields.map(({ id }, index) => (
         <Card key={id} testID="nozzle">
           <TextField form={form} name={`nozzles.${index}.grade`} label="Grade" />

@@ -6,10 +6,9 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { FreshRecord } from '../../components/screen/FreshRecord';
 import { useServerForm } from '../../hooks/useServerForm';
 import { endpoints } from '../../store/endpoints';
-import { blankNozzle, NozzleFields } from './NozzleFields';
+import { describePump } from '../../utils/words';
+import { NozzleFields } from './NozzleFields';
 import { PositionFields } from './PositionFields';
-
-const NEW_DISPENSER = { name: '', pumpNumber: '', lat: null, lng: null, nozzles: [blankNozzle(1)] };
 
 function DispenserForm({ title, site, dispenser: { id, name, pumpNumber, lat, lng, nozzles } }) {
   const [deleted, setDeleted] = useState(false);
@@ -18,6 +17,7 @@ function DispenserForm({ title, site, dispenser: { id, name, pumpNumber, lat, ln
     values: { siteId: site.id, name, pumpNumber, lat, lng, nozzles },
     endpoint: endpoints.saveDispenser,
     id,
+    edits: Boolean(id),
   });
 
   const remove = id && (
@@ -25,7 +25,7 @@ function DispenserForm({ title, site, dispenser: { id, name, pumpNumber, lat, ln
       title="Delete dispenser"
       icon="trash-2"
       tone="red"
-      warning={`${name} will be removed from ${site.name} for good.`}
+      warning={`${describePump({ name, pumpNumber, siteName: site.name })} will be removed for good. Its alerts and outages stay in reports.`}
       endpoint={endpoints.deleteDispenser}
       body={{ id }}
       onDone={() => setDeleted(true)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Row } from '../../components/common/Layout';
-import { Pills } from '../../components/common/Pills';
+import { Pill, Pills } from '../../components/common/Pills';
 import { DispenserRow } from '../../components/forecourt/DispenserRow';
 import { SiteFilter } from '../../components/forecourt/SiteFilter';
 import { SearchBox } from '../../components/forms/InputBox';
@@ -11,24 +11,31 @@ import { STATUSES } from '../../constants/labels';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useInfiniteList } from '../../hooks/useInfiniteList';
 import { useNavigateTo } from '../../hooks/useNavigateTo';
-import { filtersFrom } from '../../navigation/filterParams';
+import { useWhenSiteGoes } from '../../hooks/useWhenSiteGoes';
+import { filtersFrom, paramsFrom } from '../../navigation/filterParams';
 import { endpoints } from '../../store/endpoints';
+import { knownDispensers } from '../../store/fallbacks';
 import { pluralize } from '../../utils/figures';
 
 const TYPING_PAUSE_MS = 250;
 const STATUS_CHOICES = { '': { word: 'All' }, ...STATUSES };
 
-function FilteredDispensers({ initial }) {
+function FilteredDispensers({ filters: { site, status = '', longOffline }, onFilter }) {
   const navigateTo = useNavigateTo();
-  const [status, setStatus] = useState(initial?.status ?? '');
-  const [site, setSite] = useState(initial?.site);
+  const setSite = (chosen) => onFilter({ site: chosen });
+  useWhenSiteGoes(site, () => setSite(null));
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim(), TYPING_PAUSE_MS);
-  const live = useInfiniteList(endpoints.dispensers, {
-    status: status || undefined,
-    siteId: site?.id,
-    search: search || undefined,
-  });
+  const live = useInfiniteList(
+    endpoints.dispensers,
+    {
+      status: status || undefined,
+      siteId: site?.id,
+      search: search || undefined,
+      longOffline,
+    },
+    { fallback: knownDispensers },
+  );
 
   return (
     <TabScreen
@@ -38,6 +45,9 @@ function FilteredDispensers({ initial }) {
       filters={
         <Row>
           <SiteFilter value={site} onChange={setSite} />
+          {longOffline && (
+            <Pill chosen icon="x" word="Offline over 5 min" onPress={() => onFilter({ longOffline: null })} />
+          )}
         </Row>
       }
     >
@@ -46,12 +56,17 @@ function FilteredDispensers({ initial }) {
         header={
           <>
             <SearchBox label="Search by name" maxLength={40} value={typed} onChangeText={setTyped} />
-            <Pills label="Status" options={STATUS_CHOICES} value={status} onChange={setStatus} />
+            <Pills
+              label="Status"
+              options={STATUS_CHOICES}
+              value={status}
+              onChange={(chosen) => onFilter({ status: chosen, longOffline: null })}
+            />
           </>
         }
         row={(dispenser) => <DispenserRow dispenser={dispenser} onOpen={navigateTo.dispenser} />}
         empty={
-          status || search ? (
+          status || search || longOffline ? (
             <EmptyState icon="search" title="No dispensers match" advice="Try another status, site or name." />
           ) : (
             <EmptyState icon="droplet" title="No dispensers yet" advice="An administrator adds them in Sites Admin." />
@@ -63,6 +78,12 @@ function FilteredDispensers({ initial }) {
 }
 
 /** Each arrival from the Dashboard starts afresh with its filters, so that the list's total equals the tile. */
-export function Dispensers({ route: { params } }) {
-  return <FilteredDispensers key={params?.visit} initial={filtersFrom(params)} />;
+export function Dispensers({ navigation, route: { params } }) {
+  return (
+    <FilteredDispensers
+      key={params?.visit}
+      filters={filtersFrom(params)}
+      onFilter={(changes) => navigation.setParams(paramsFrom(changes))}
+    />
+  );
 }

@@ -12,6 +12,7 @@ import { Scroller } from '../../components/screen/Scroller';
 import { CENTRED_COLUMN, GAP } from '../../constants/layout';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useNavigateTo } from '../../hooks/useNavigateTo';
+import { useWhenSiteGoes } from '../../hooks/useWhenSiteGoes';
 import { endpoints } from '../../store/endpoints';
 import { unstack } from '../../utils/geo';
 import { NoLocation } from './NoLocation';
@@ -98,6 +99,7 @@ function MapLevel({ site, onSiteChange }) {
 
 export function ForecourtMap() {
   const [site, setSite] = useState(null);
+  useWhenSiteGoes(site, () => setSite(null));
   return <MapLevel key={site?.id} site={site} onSiteChange={setSite} />;
 }
 

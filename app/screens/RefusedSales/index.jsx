@@ -4,15 +4,16 @@ import { Text } from '../../components/common/Text';
 import { PagedScreen } from '../../components/screen/PagedScreen';
 import { endpoints } from '../../store/endpoints';
 import { formatVolume } from '../../utils/figures';
-import { formatMoment, wallTime } from '../../utils/times';
+import { formatDay, formatMoment, wallTime } from '../../utils/times';
 import { joinWithDots } from '../../utils/words';
 
 export function RefusedSales({ route }) {
+  const { id, date } = route.params;
   return (
     <PagedScreen
-      title="Refused sales"
+      title={date ? `Refused sales, ${formatDay(date)}` : 'Refused sales'}
       endpoint={endpoints.refusedSales}
-      args={{ id: route.params.id }}
+      args={{ id, date }}
       row={({ externalId, pump, volume, reason, receivedAt }) => (
         <ListRow
           icon="x-circle"

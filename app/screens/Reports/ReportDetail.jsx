@@ -10,19 +10,20 @@ import { DetailScreen } from '../../components/screen/Screen';
 import { LiveScroller } from '../../components/screen/Scroller';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { shareReportFile } from '../../services/reportFile';
+import { selectCredentials } from '../../store/credentials';
 import { endpoints } from '../../store/endpoints';
-import { coverageOf, REPORT_STATES, REPORT_TYPES } from './kinds';
+import { coverageOf, originOf, REPORT_STATES, REPORT_TYPES } from './kinds';
 import { Summary } from './Summary';
 
 const WAITING_REFRESH_MS = 1000;
 
 function DownloadButton({ report }) {
-  const token = useSelector((state) => state.session.token);
+  const credentials = useSelector(selectCredentials);
   const [step, setStep] = useState('idle');
 
   function download() {
     setStep('busy');
-    shareReportFile(report, token).then(
+    shareReportFile(report, credentials).then(
       () => setStep('idle'),
       () => setStep('failed'),
     );
@@ -53,14 +54,16 @@ export function ReportDetail({ route }) {
             <Row spread wrap>
               <Text type="medium">{coverageOf(report)}</Text>
               <Chip {...REPORT_STATES[report.state]} />
+              <Text type="caption" tone="muted">
+                {originOf(report)}
+              </Text>
             </Row>
             {waiting && <Spinner label="Generating the report" />}
             {report.state === 'failed' && <Notice message="This report failed. Go back and generate it again." />}
             {report.state === 'ready' && (
-              <>
-                <Summary report={report} />
+              <Summary report={report}>
                 <DownloadButton report={report} />
-              </>
+              </Summary>
             )}
           </>
         )}

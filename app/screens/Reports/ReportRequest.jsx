@@ -12,7 +12,7 @@ import { ONCE, useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServerNow } from '../../hooks/useServerNow';
 import { endpoints } from '../../store/endpoints';
 import { dateOf, wallTime } from '../../utils/times';
-import { REPORT_TYPES } from './kinds';
+import { periodsAt, REPORT_TYPES } from './kinds';
 
 /** Today at the chosen sites. Where they differ it is the phone's date, if any of them shares it. */
 function useSitesToday(site) {
@@ -30,6 +30,8 @@ export function ReportRequest({ onCreated }) {
   const create = useAction(endpoints.createReport, onCreated);
 
   const body = { type, siteId: site?.id, from: today, to: today, ...days };
+  const periods = periodsAt(today);
+  const period = Object.keys(periods).find((name) => periods[name].from === body.from && periods[name].to === body.to);
   const issues = reportForm.safeParse(body).error?.issues ?? [];
   const dateProps = (name) => ({
     value: body[name],
@@ -40,6 +42,12 @@ export function ReportRequest({ onCreated }) {
   return (
     <Card title="New report" aside={<SiteFilter includeArchived value={site} onChange={setSite} />}>
       <Pills label="Report type" options={REPORT_TYPES} value={type} onChange={setType} />
+      <Pills
+        label="Period"
+        options={periods}
+        value={period}
+        onChange={(name) => setDays({ from: periods[name].from, to: periods[name].to })}
+      />
       <FieldPair>
         <DateField label="From" {...dateProps('from')} />
         <DateField label="To" {...dateProps('to')} />

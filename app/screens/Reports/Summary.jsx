@@ -7,6 +7,7 @@ import { SEVERITIES } from '../../constants/labels';
 import { formatMoney, formatNumber, formatVolume } from '../../utils/figures';
 import { formatDay, formatDuration } from '../../utils/times';
 import { joinWithDots } from '../../utils/words';
+import { SiteTotals, SummaryWarnings } from './SiteTotals';
 
 const MAX_BARS = 31;
 
@@ -49,11 +50,12 @@ const VIEWS = {
     chart: <DaysChart days={days} />,
   }),
 
-  dispenser_uptime: ({ dispensers, uptime, offlineSeconds, lowest }) => ({
+  dispenser_uptime: ({ dispensers, uptime, offlineSeconds, unwatchedSeconds, lowest }) => ({
     totals: {
       Uptime: uptime ? `${uptime}%` : 'No time to measure',
       Dispensers: formatNumber(dispensers),
       'Time offline, in all': formatDuration(offlineSeconds),
+      ...(unwatchedSeconds > 0 && { 'Not watched (server off), left out': formatDuration(unwatchedSeconds) }),
     },
     title: 'Lowest uptime',
     chart:
@@ -90,14 +92,19 @@ const VIEWS = {
   }),
 };
 
-export function Summary({ report }) {
+/** `children` stand before the list of sites, which can be long. */
+export function Summary({ report, children }) {
+  const { sites = [] } = report.summary;
   const { totals, title, chart } = VIEWS[report.type](report.summary);
   return (
     <>
+      <SummaryWarnings sites={sites} />
       <Card title="Totals">
         <KeyValueList values={totals} />
       </Card>
       {chart && <Card title={title}>{chart}</Card>}
+      {children}
+      {sites.length > 0 && <SiteTotals sites={sites} />}
     </>
   );
 }

@@ -4,12 +4,13 @@ import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Column } from '../../components/common/Layout';
 import { ListRow } from '../../components/common/ListRow';
+import { Text } from '../../components/common/Text';
 import { Pager } from '../../components/screen/Pager';
 import { TabScreen } from '../../components/screen/Screen';
 import { LiveList } from '../../components/screen/Scroller';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { endpoints } from '../../store/endpoints';
-import { coverageOf, REPORT_STATES, REPORT_TYPES } from './kinds';
+import { coverageOf, originOf, REPORT_STATES, REPORT_TYPES } from './kinds';
 import { ReportRequest } from './ReportRequest';
 
 export function Reports({ navigation }) {
@@ -35,7 +36,11 @@ export function Reports({ navigation }) {
             subtitle={coverageOf(report)}
             aside={<Chip {...REPORT_STATES[report.state]} />}
             onPress={() => open(report)}
-          />
+          >
+            <Text type="caption" tone="muted">
+              {originOf(report)}
+            </Text>
+          </ListRow>
         )}
         empty={<EmptyState icon="file-text" title="No reports yet" advice="Generate one above." />}
         footer={<Pager page={page} total={live.data?.total} onChange={setPage} />}

@@ -1,5 +1,5 @@
 import { pluralize } from '../../utils/figures';
-import { formatSpan } from '../../utils/times';
+import { addDays, formatClock, formatDate, formatSpan, wallTime } from '../../utils/times';
 import { joinWithDots } from '../../utils/words';
 
 export const REPORT_TYPES = {
@@ -17,3 +17,17 @@ export const REPORT_STATES = {
 
 export const coverageOf = ({ siteName, siteCount, from, to }) =>
   joinWithDots(siteName ?? pluralize(siteCount, 'site'), formatSpan(from, to));
+
+export const originOf = ({ createdAt, createdByEmail }) =>
+  `Made ${formatDate(wallTime(createdAt))}, ${formatClock(wallTime(createdAt))} by ${createdByEmail}`;
+
+/** The ranges of dates that can be chosen with one tap. */
+export function periodsAt(today) {
+  const yesterday = addDays(today, -1);
+  const endOfLastMonth = addDays(`${today.slice(0, 7)}-01`, -1);
+  return {
+    today: { word: 'Today', from: today, to: today },
+    yesterday: { word: 'Yesterday', from: yesterday, to: yesterday },
+    lastMonth: { word: 'Last month', from: `${endOfLastMonth.slice(0, 7)}-01`, to: endOfLastMonth },
+  };
+}

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { Card } from '../../components/common/Card';
-import { Text } from '../../components/common/Text';
 import { SendFailure } from '../../components/forms/SendFailure';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { SEVERITIES } from '../../constants/labels';
 import { endpoints } from '../../store/endpoints';
+import { DeliveryNote } from './DeliveryNote';
+import { MailToggle } from './MailToggle';
+import { PermissionNotice } from './PermissionNotice';
 
 export function SeverityToggles({ saved }) {
   const [save, { error }] = endpoints.savePreferences.useMutation();
@@ -20,21 +22,21 @@ export function SeverityToggles({ saved }) {
 
   return (
     <Card title="Notifications">
+      <PermissionNotice />
       {Object.entries(SEVERITIES).map(([severity, { word, icon, tone }]) => (
         <SwitchRow
           key={severity}
           icon={icon}
           tone={tone}
           label={`${word} alerts`}
+          hint={severity === 'critical' && 'Also silent gateways and offline pumps.'}
           value={shown[severity]}
           onValueChange={(on) => toggle(severity, on)}
         />
       ))}
       <SendFailure error={error} />
-      <Text type="caption" tone="muted">
-        Alerts arrive only while the app is on screen, and those that you missed arrive when you return. The bell’s
-        badge works even if notifications are not allowed.
-      </Text>
+      <DeliveryNote />
+      <MailToggle />
     </Card>
   );
 }

@@ -7,10 +7,10 @@ import { Scroller } from '../../components/screen/Scroller';
 import { useServerForm } from '../../hooks/useServerForm';
 import { endpoints } from '../../store/endpoints';
 
-export function EnterCode({ navigation, route: { params } }) {
+export function EnterCode({ navigation, route: { params = {} } }) {
   const form = useServerForm({
     schema: redeemForm,
-    values: { email: params.email, code: '', password: '' },
+    values: { email: params.email ?? '', code: '', password: '' },
     endpoint: endpoints.redeemCode,
     onSaved: (_, { email }) => navigation.reset({ routes: [{ name: 'SignIn', params: { email, passwordSet: true } }] }),
   });

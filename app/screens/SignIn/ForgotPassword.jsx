@@ -10,7 +10,7 @@ import { endpoints } from '../../store/endpoints';
 export function ForgotPassword({ navigation, route }) {
   const form = useServerForm({
     schema: forgotForm,
-    values: { email: route.params.email },
+    values: { email: route.params?.email ?? '' },
     endpoint: endpoints.forgotPassword,
     onSaved: (_, { email }) => navigation.replace('EnterCode', { email, asked: true }),
   });

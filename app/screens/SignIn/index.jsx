@@ -1,28 +1,22 @@
+import { useState } from 'react';
 import { Image } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { signInForm } from '../../../validation/forms';
-import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Layout';
-import { Notice } from '../../components/common/Notice';
+import { ListRow } from '../../components/common/ListRow';
 import { Text } from '../../components/common/Text';
-import { TextField } from '../../components/forms/Field';
-import { LoadFailure } from '../../components/screen/LoadFailure';
 import { Scroller } from '../../components/screen/Scroller';
 import { CORNER, GAP } from '../../constants/layout';
 import { themedStyles } from '../../context/Appearance';
-import { useServerForm } from '../../hooks/useServerForm';
-import { endpoints } from '../../store/endpoints';
+import { builtInOrigin } from '../../services/serverAddress';
+import { selectServerOrigin } from '../../store/credentials';
+import { CredentialsForm } from './CredentialsForm';
+import { ServerForm } from './ServerForm';
 
-export function SignIn({ navigation, route: { params } }) {
+export function SignIn({ route: { params } }) {
   const styles = useStyles();
-  const expired = useSelector((state) => state.session.expired);
-  const form = useServerForm({
-    schema: signInForm,
-    values: { email: params?.email ?? '', password: '' },
-    endpoint: endpoints.signIn,
-  });
-  const goTo = (screen) => () => navigation.navigate(screen, { email: form.getValues('email') });
+  const origin = useSelector(selectServerOrigin);
+  const [changingServer, setChangingServer] = useState(false);
 
   return (
     <SafeAreaView style={styles.page}>
@@ -36,18 +30,22 @@ export function SignIn({ navigation, route: { params } }) {
             Sign in to see your forecourt live.
           </Text>
         </Column>
-        {expired && <Notice icon="clock" tone="amber" message="Your session has ended. Sign in again." />}
-        {params?.passwordSet && (
-          <Notice icon="check-circle" tone="green" message="Your password is set. Sign in with it." />
+        {changingServer || !origin ? (
+          <ServerForm origin={origin} onDone={() => setChangingServer(false)} />
+        ) : (
+          <>
+            <CredentialsForm {...params} />
+            {!builtInOrigin() && (
+              <ListRow
+                icon="server"
+                tone="grey"
+                title="Change server"
+                subtitle={origin}
+                onPress={() => setChangingServer(true)}
+              />
+            )}
+          </>
         )}
-        <TextField form={form} name="email" label="Email" kind="email" />
-        <TextField form={form} name="password" label="Password" kind="password" last />
-        {form.failure && <LoadFailure error={form.failure} onRetry={form.submit} />}
-        <Button title="Sign in" busy={form.busy} onPress={form.submit} />
-        <Column>
-          <Button kind="link" title="Forgot password?" onPress={goTo('ForgotPassword')} />
-          <Button kind="link" title="I have a code" onPress={goTo('EnterCode')} />
-        </Column>
       </Scroller>
     </SafeAreaView>
   );

@@ -43,7 +43,7 @@ export function SiteDetail({ navigation, route }) {
                 kind="tinted"
                 icon="edit-2"
                 title="Edit site"
-                onPress={() => navigation.navigate('SiteEditor', { site })}
+                onPress={() => navigation.navigate('SiteEditor', { id })}
               />
             </Card>
             {!site.archived && <SiteDispensers site={site} />}

@@ -9,7 +9,7 @@ import { endpoints } from '../../store/endpoints';
 export function SiteDispensers({ site }) {
   const navigation = useNavigation();
   const live = useLiveQuery(endpoints.dispensers, { siteId: site.id });
-  const edit = (id) => navigation.navigate('DispenserEditor', { id, site });
+  const edit = (id) => navigation.navigate('DispenserEditor', { id, siteId: site.id });
   if (!live.data) return <LoadingOrError live={live} />;
 
   return (

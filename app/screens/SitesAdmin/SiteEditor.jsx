@@ -3,6 +3,7 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { CoordinateFields } from '../../components/forms/CoordinateFields';
 import { TextField } from '../../components/forms/Field';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { FreshRecord } from '../../components/screen/FreshRecord';
 import { ONCE, useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServerForm } from '../../hooks/useServerForm';
 import { endpoints } from '../../store/endpoints';
@@ -12,14 +13,14 @@ const NEW_SITE = { name: '', timeZone: '', currency: '', lat: null, lng: null };
 const zoneOption = (zone) => ({ id: zone, name: zone.replaceAll('_', ' ') });
 const currencyOption = ({ code, name }) => ({ id: code, name: code, detail: name });
 
-export function SiteEditor({ route }) {
-  const { id, name, timeZone, currency, lat, lng } = route.params.site ?? NEW_SITE;
+function SiteForm({ site: { id, name, timeZone, currency, lat, lng } }) {
   const choices = useLiveQuery(endpoints.siteOptions, {}, ONCE);
   const form = useServerForm({
     schema: siteForm,
     values: { name, timeZone, currency, lat, lng },
     endpoint: endpoints.saveSite,
     id,
+    edits: Boolean(id),
   });
 
   return (
@@ -43,5 +44,15 @@ export function SiteEditor({ route }) {
       />
       <CoordinateFields form={form} />
     </FormScreen>
+  );
+}
+
+export function SiteEditor({ route }) {
+  const id = route.params?.id;
+  if (!id) return <SiteForm site={NEW_SITE} />;
+  return (
+    <FreshRecord title="Edit site" endpoint={endpoints.site} args={{ id }}>
+      {(site) => <SiteForm site={site} />}
+    </FreshRecord>
   );
 }

@@ -3,7 +3,7 @@ import { Chip } from '../../components/common/Chip';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
 import { DetailScreen } from '../../components/screen/Screen';
-import { LiveList } from '../../components/screen/Scroller';
+import { SearchableList } from '../../components/screen/SearchableList';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { endpoints } from '../../store/endpoints';
 import { joinWithDots } from '../../utils/words';
@@ -12,8 +12,10 @@ export function SitesAdmin({ navigation }) {
   const live = useLiveQuery(endpoints.sites, { includeArchived: true });
   return (
     <DetailScreen title="Sites Admin" live={live}>
-      <LiveList
+      <SearchableList
         live={live}
+        label="Search by name"
+        textOf={(site) => site.name}
         header={<Button icon="plus" title="New site" onPress={() => navigation.navigate('SiteEditor', {})} />}
         row={({ id, name, timeZone, currency, archived }) => (
           <ListRow

@@ -3,7 +3,7 @@ import { KeyValueList } from '../../components/common/KeyValueList';
 import { Notice } from '../../components/common/Notice';
 import { DetailScreen } from '../../components/screen/Screen';
 import { LiveScroller } from '../../components/screen/Scroller';
-import { SALE_FLAGS } from '../../constants/saleFlags';
+import { SALE_FLAGS, SENT_FIELDS } from '../../constants/saleFlags';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { endpoints } from '../../store/endpoints';
 import { formatMoney, formatPrice, formatVolume } from '../../utils/figures';
@@ -18,11 +18,14 @@ const factsOf = (sale) => ({
     Amount: formatMoney(sale.amount, sale.currency),
     'Pump charged': sale.gatewayAmount && formatMoney(sale.gatewayAmount, sale.currency),
     'Payment method': sale.paymentMethod,
+    ...(sale.unreadFields.length > 0 && {
+      'Could not be read': sale.unreadFields.map((name) => `${SENT_FIELDS[name]} (${name})`).join(', '),
+    }),
   },
   'Time at the site': {
     Started: sale.localStartedAt && formatMoment(sale.localStartedAt),
     Ended: formatMoment(sale.localEndedAt),
-    ...(sale.sentEndedAt && { 'End time as sent': sale.sentEndedAt }),
+    ...(sale.sentEndedAt && { 'End time as sent': formatMoment(sale.localSentEndedAt) }),
     'Time zone': sale.timeZone,
   },
   Pump: {

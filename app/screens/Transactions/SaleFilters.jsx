@@ -4,6 +4,7 @@ import { SiteFilter } from '../../components/forecourt/SiteFilter';
 import { Filter } from '../../components/forms/Filter';
 import { endpoints } from '../../store/endpoints';
 import { DaysFilter } from './DaysFilter';
+import { KindFilter } from './KindFilter';
 
 const dispenserOption = ({ id, name, siteName }) => ({ id, name, detail: siteName });
 const gradeOption = (grade) => ({ id: grade, name: grade });
@@ -12,7 +13,7 @@ export function SaleFilters({ filters, onChange }) {
   const atSite = { siteId: filters.site?.id };
   return (
     <Row wrap style={styles.close}>
-      <SiteFilter value={filters.site} onChange={(site) => onChange({ site, dispenser: null })} />
+      <SiteFilter includeArchived value={filters.site} onChange={(site) => onChange({ site, dispenser: null })} />
       <Filter
         label="Dispenser"
         everything="All dispensers"
@@ -28,10 +29,11 @@ export function SaleFilters({ filters, onChange }) {
         endpoint={endpoints.grades}
         args={atSite}
         toOption={gradeOption}
-        value={filters.grade}
-        onChange={(grade) => onChange({ grade })}
+        value={filters.grade && gradeOption(filters.grade)}
+        onChange={(grade) => onChange({ grade: grade?.id })}
       />
-      <DaysFilter value={filters.days} onChange={(days) => onChange({ days })} />
+      <DaysFilter value={filters} onChange={onChange} />
+      <KindFilter status={filters.status} flag={filters.flag} onChange={onChange} />
     </Row>
   );
 }

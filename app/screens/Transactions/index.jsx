@@ -1,62 +1,47 @@
-import { useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { TransactionRow } from '../../components/forecourt/TransactionRow';
 import { Pager } from '../../components/screen/Pager';
 import { TabScreen } from '../../components/screen/Screen';
 import { LiveList } from '../../components/screen/Scroller';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useNavigateTo } from '../../hooks/useNavigateTo';
-import { endpoints } from '../../store/endpoints';
-import { pluralize } from '../../utils/figures';
+import { filtersFrom, paramsFrom } from '../../navigation/filterParams';
+import { formatNumber, pluralize } from '../../utils/figures';
+import { joinWithCommas } from '../../utils/words';
 import { SaleFilters } from './SaleFilters';
+import { useSalePages } from './useSalePages';
 
-// With no cursors, the first page follows new sales. Paging holds one reading: a cursor for each page up to this one.
-const LATEST = [];
-
-export function Transactions() {
-  const navigateTo = useNavigateTo();
-  const [filters, setFilters] = useState({});
-  const [cursors, setCursors] = useState(LATEST);
-  const { site, dispenser, grade, days } = filters;
-  const page = cursors.length || 1;
-
-  const live = useLiveQuery(
-    endpoints.transactions,
-    cursors === LATEST
-      ? { siteId: site?.id, dispenserId: dispenser?.id, grade: grade?.id, ...days }
-      : { cursor: cursors.at(-1) },
+function countInWords({ total, voided }) {
+  const counted = total - voided;
+  return joinWithCommas(
+    (counted > 0 || !voided) && pluralize(counted, 'sale'),
+    voided && `${formatNumber(voided)} voided`,
+    'newest first',
   );
+}
 
-  function turnTo(next) {
-    setCursors(
-      next < page ? cursors.slice(0, next) : [...cursors.slice(0, -1), live.data.pageCursor, live.data.cursor],
-    );
-  }
-
-  function filter(changes) {
-    setFilters({ ...filters, ...changes });
-    setCursors(LATEST);
-  }
+export function Transactions({ navigation, route: { params } }) {
+  const navigateTo = useNavigateTo();
+  const { siteName, dispenserName, ...asked } = params ?? {};
+  const { live, page, listKey, isLatest, showLatest, turnTo, onScroll } = useSalePages(asked);
 
   return (
     <TabScreen
       title="Transactions"
-      subtitle={live.data ? `${pluralize(live.data.total, 'sale')}, newest first` : 'Newest first'}
+      subtitle={live.data ? countInWords(live.data) : 'Newest first'}
       live={live}
-      filters={<SaleFilters filters={filters} onChange={filter} />}
+      filters={
+        <SaleFilters filters={filtersFrom(params)} onChange={(changes) => navigation.setParams(paramsFrom(changes))} />
+      }
     >
       <LiveList
-        key={page}
+        key={listKey}
+        testID="transactions"
         live={live}
+        onScroll={onScroll}
         header={
-          cursors === LATEST ? null : (
-            <Button
-              kind="tinted"
-              icon="refresh-cw"
-              title="Back to the latest sales"
-              onPress={() => setCursors(LATEST)}
-            />
+          isLatest ? null : (
+            <Button kind="tinted" icon="refresh-cw" title="Back to the latest sales" onPress={showLatest} />
           )
         }
         row={(sale) => <TransactionRow sale={sale} onOpen={navigateTo.transaction} />}

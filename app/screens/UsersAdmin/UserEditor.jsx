@@ -1,4 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
 import { userForm } from '../../../validation/forms';
 import { siteOption } from '../../components/forecourt/SiteFilter';
 import { ChoiceField } from '../../components/forms/ChoiceField';
@@ -10,9 +11,16 @@ import { ROLES } from '../../constants/labels';
 import { ONCE, useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServerForm } from '../../hooks/useServerForm';
 import { endpoints } from '../../store/endpoints';
+import { selectUser } from '../../store/session';
 import { AccessCard, Code } from './AccessCard';
 
 const NEW_USER = { email: '', role: 'operator', siteIds: [], canControl: false };
+
+const SELF_DEMOTION = {
+  title: 'Make yourself an operator?',
+  warning:
+    'You will lose Sites Admin, Users Admin and the Audit Log at once. Only another administrator can give them back.',
+};
 
 function OperatorFields({ form }) {
   const sites = useLiveQuery(endpoints.sites, { includeArchived: true }, ONCE);
@@ -44,8 +52,10 @@ function UserForm({ title, user }) {
     values: { email, role, siteIds, canControl },
     endpoint: endpoints.saveUser,
     id,
+    edits: Boolean(id),
   });
   const isOperator = useWatch({ control: form.control, name: 'role' }) === 'operator';
+  const isSelf = useSelector(selectUser)?.id === id;
   const invitation = !id && form.saved && (
     <Code label="Invitation code" issued={form.saved.data} email={form.saved.data.user.email} />
   );
@@ -56,6 +66,7 @@ function UserForm({ title, user }) {
       form={form}
       action={id ? 'Save' : 'Invite'}
       result={invitation}
+      confirmation={isSelf && isOperator && SELF_DEMOTION}
       footer={id && <AccessCard user={user} />}
     >
       <TextField form={form} name="email" label="Email" kind="email" autoComplete="off" />
@@ -66,7 +77,7 @@ function UserForm({ title, user }) {
 }
 
 export function UserEditor({ route }) {
-  const { id } = route.params;
+  const id = route.params?.id;
   if (!id) return <UserForm title="Invite user" user={NEW_USER} />;
   return (
     <FreshRecord title="Edit user" endpoint={endpoints.users} args={{}}>

@@ -3,7 +3,7 @@ import { Chip } from '../../components/common/Chip';
 import { Row } from '../../components/common/Layout';
 import { ListRow } from '../../components/common/ListRow';
 import { DetailScreen } from '../../components/screen/Screen';
-import { LiveList } from '../../components/screen/Scroller';
+import { SearchableList } from '../../components/screen/SearchableList';
 import { ROLES } from '../../constants/labels';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { endpoints } from '../../store/endpoints';
@@ -17,8 +17,10 @@ export function UsersAdmin({ navigation }) {
   const live = useLiveQuery(endpoints.users, {});
   return (
     <DetailScreen title="Users Admin" live={live}>
-      <LiveList
+      <SearchableList
         live={live}
+        label="Search by email"
+        textOf={(user) => user.email}
         header={<Button icon="user-plus" title="Invite user" onPress={() => navigation.navigate('UserEditor', {})} />}
         row={(user) => (
           <ListRow

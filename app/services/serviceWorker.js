@@ -1,0 +1,2 @@
+// A phone's build has its files with it already.
+export function startServiceWorker() {}
