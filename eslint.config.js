@@ -31,6 +31,8 @@ export default [
     rules: { 'no-restricted-syntax': ['error', bareTransaction] },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  // The stand-ins export their state too, and the rule cannot follow expo-notifications' enums.
+  { files: ['test/app/**', 'app/services/notifier.js'], rules: { 'import/namespace': 'off' } },
   { files: ['app/**'], ignores: ['app/constants/**'], rules: { 'no-restricted-syntax': ['error', colourLiteral] } },
   { files: ['app/**'], ignores: ['app/services/**'], rules: { 'no-restricted-imports': ['error', 'axios'] } },
   { files: ['app/services/**', 'app/components/common/**'], rules: neverImport('store') },

@@ -30,6 +30,7 @@ export function AllSites({ navigation, route: { params: { date, only } = {} } })
         items={sites}
         header={<SiteSort />}
         initialNumToRender={12}
+        {...touchProps}
         row={(site) => <SiteRow site={site} onChoose={navigateTo.site} />}
         footer={
           only && (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
@@ -48,7 +49,7 @@ function TodayHeading({ site, siteCount }) {
   );
 }
 
-function Totals({ totals: { volume, sales, amounts }, change, trend, isToday, onPress }) {
+const Totals = memo(function Totals({ totals: { volume, sales, amounts }, change, trend, isToday, onPress }) {
   return (
     <Tappable testID="day-total" accessibilityHint="Opens these sales" onPress={onPress}>
       <Row spread wrap style={styles.close}>
@@ -73,7 +74,7 @@ function Totals({ totals: { volume, sales, amounts }, change, trend, isToday, on
       </Row>
     </Tappable>
   );
-}
+});
 
 /** The day's total and its curve against the week before. `dateLabel` names the day if it is not today. */
 export function DayCard({ reading, dateLabel, links, onToday }) {

@@ -11,8 +11,11 @@ import { Field } from '../../components/forms/Field';
 import { CORNER } from '../../constants/layout';
 import { devicePosition } from '../../services/devicePosition';
 
-const PROBLEMS = { denied: 'Location is not allowed.',
- approximate: 'Your position is only approximate. Allow precise location and try again outdoors.', unavailable: 'Your position could not be found.' };
+const PROBLEMS = {
+  denied: 'Location is not allowed.',
+  approximate: 'Your position is only approximate. Allow precise location and try again outdoors.',
+  unavailable: 'Your position could not be found.',
+};
 const PIN = { id: 'position', icon: 'map-pin', tone: 'green', label: 'The dispenser’s position' };
 
 const asTyped = (degrees) => degrees.toFixed(6);

@@ -7,6 +7,7 @@ import { FreshRecord } from '../../components/screen/FreshRecord';
 import { useServerForm } from '../../hooks/useServerForm';
 import { endpoints } from '../../store/endpoints';
 import { describePump } from '../../utils/words';
+import { dispenserAfter } from './dispenserAfter';
 import { NozzleFields } from './NozzleFields';
 import { PositionFields } from './PositionFields';
 
@@ -48,12 +49,34 @@ function DispenserForm({ title, site, dispenser: { id, name, pumpNumber, lat, ln
   );
 }
 
-export function DispenserEditor({ route }) {
-  const { id, site } = route.params;
-  if (!id) return <DispenserForm title="New dispenser" site={site} dispenser={NEW_DISPENSER} />;
+function NextDispenser({ title, site, last }) {
+  if (!last) return <DispenserForm {...{ title, site }} dispenser={dispenserAfter(null)} />;
   return (
-    <FreshRecord title="Edit dispenser" endpoint={endpoints.dispenser} args={{ id }}>
-      {(dispenser) => <DispenserForm title="Edit dispenser" site={site} dispenser={dispenser} />}
+    <FreshRecord title={title} endpoint={endpoints.dispenser} args={{ id: last.id }}>
+      {(dispenser) => <DispenserForm {...{ title, site }} dispenser={dispenserAfter(dispenser)} />}
+    </FreshRecord>
+  );
+}
+
+export function DispenserEditor({ route }) {
+  const { id, siteId } = route.params;
+  const title = id ? 'Edit dispenser' : 'New dispenser';
+
+  function formAt(site) {
+    return id ? (
+      <FreshRecord title={title} endpoint={endpoints.dispenser} args={{ id }}>
+        {(dispenser) => <DispenserForm {...{ title, site, dispenser }} />}
+      </FreshRecord>
+    ) : (
+      <FreshRecord title={title} endpoint={endpoints.dispensers} args={{ siteId }}>
+        {({ items }) => <NextDispenser {...{ title, site }} last={items.at(-1)} />}
+      </FreshRecord>
+    );
+  }
+
+  return (
+    <FreshRecord title={title} endpoint={endpoints.site} args={{ id: siteId }}>
+      {formAt}
     </FreshRecord>
   );
 }

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { callsTo, server, signIn, tap, wait } from '../support/phone';
-import { site } from '../support/replies';
+import { callsTo, layOut, server, signIn, tap, wait } from '../support/phone';
+import { list, site } from '../support/replies';
 
 beforeEach(async () => {
-  server.replies['GET /sites/Harbour Road'] = () =>
-    site('Harbour Road', { id: '01900000-0000-7000-8000-000000000000' });
+  const id = '01900000-0000-7000-8000-000000000000';
+  server.replies['GET /sites'] = () => list([site('Harbour Road', { id })]);
+  server.replies[`GET /sites/${id}`] = () => site('Harbour Road', { id });
   await signIn();
   await tap('Settings', 'Sites Admin', 'Harbour Road', 'Pump 1');
 });
@@ -18,12 +19,21 @@ test('location is asked for only when wanted, and fills in the coordinates', asy
   expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('-31.950000');
 });
 
+test('a position that is kilometres out is not taken', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 53.52, longitude: 9.9, accuracy: 2000 } });
+  await tap('Use my position');
+  expect(screen.getByText(/approximate/i)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Latitude')).toHaveDisplayValue(/^53\.50*$/);
+});
+
 test('with location denied, the pin is placed by hand', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   await tap('Use my position');
   expect(screen.getByText(/Location is not allowed\. Place the pin by hand/)).toBeOnTheScreen();
 
-  fireEvent(screen.getByTestId('map'), 'press', {
+  layOut(screen.getByTestId('map'));
+  fireEvent(screen.getByTestId('street-map'), 'press', {
     nativeEvent: { coordinate: { latitude: 53.5001, longitude: 9.9002 } },
   });
   await wait();

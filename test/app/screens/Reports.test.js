@@ -4,16 +4,10 @@ import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import { callsTo, server, signIn, tap, wait } from '../support/phone';
-import { list } from '../support/replies';
+import { list, report } from '../support/replies';
 
-const queued = { id: 'r1', type: 'sales_summary', siteCount: 2, from: '2026-06-10', to: '2026-06-10', state: 'queued' };
-const ready = {
-  ...queued,
-  state: 'ready',
-  fileUrl: '/api/reports/r1/file',
-  fileName: 'sales.csv',
-  summary: { sales: 3, volume: '35.100', amounts: [], days: [{ date: '2026-06-10', volume: '35.100' }] },
-};
+const ready = report();
+const queued = report({ state: 'queued', fileUrl: null, summary: null });
 
 beforeEach(async () => {
   server.replies['GET /reports'] = () => list([]);
@@ -48,7 +42,7 @@ test('a report is polled until ready, then downloaded with the token and shared'
   expect(File.downloadFileAsync).toHaveBeenCalledWith(
     'http://dev-machine.test:3000/api/reports/r1/file',
     expect.any(File),
-    { headers: { Authorization: 'Bearer secret-token' }, idempotent: true },
+    expect.objectContaining({ headers: { Authorization: 'Bearer secret-token' }, idempotent: true }),
   );
   expect(Sharing.shareAsync).toHaveBeenCalledWith(
     'file:///cache/reports/sales.csv',
@@ -63,4 +57,15 @@ test('a failed download says so and shares nothing', async () => {
   await tap('Download CSV');
   expect(screen.getByText(/Couldn’t download the file/)).toBeOnTheScreen();
   expect(Sharing.shareAsync).not.toHaveBeenCalled();
+});
+
+test('a download that hangs is given up after 30 s', async () => {
+  File.downloadFileAsync.mockImplementationOnce(
+    (_url, _file, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  );
+  await tap('Generate report');
+  await wait(1.5);
+  await tap('Download CSV');
+  await wait(30);
+  expect(screen.getByText(/Couldn’t download the file/)).toBeOnTheScreen();
 });

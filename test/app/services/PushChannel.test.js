@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { callsTo, moveApp, restart, server, signIn, tap, wait } from '../support/phone';
-import { alert, dashboard, user } from '../support/replies';
+import { alert, dashboard, list, user } from '../support/replies';
 
 const shown = () => Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content);
 const titles = () => shown().map(({ title }) => title);
@@ -97,9 +97,43 @@ test('the severity toggles decide what notifies', async () => {
   expect(titles()).toEqual(['Warning: Fault B']);
 });
 
+test('an alert that cleared before the phone heard of it is still told', async () => {
+  await signIn();
+  await raise({ ...alert('A'), state: 'resolved' });
+  expect(titles()).toEqual(['Critical, now cleared: Fault A']);
+});
+
+test('permission is asked for although the channel is refused, as in Expo Go', async () => {
+  Notifications.setNotificationChannelAsync.mockRejectedValueOnce(new Error('Not available in Expo Go'));
+  await signIn();
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalled();
+});
+
+test('the 55th uncleared notification still reaches the tray', async () => {
+  await signIn();
+  for (let number = 0; number < 54; number += 1) {
+    await Notifications.scheduleNotificationAsync({ identifier: `old-${number}` });
+  }
+  await raise(alert('A'));
+  expect([...Notifications.tray.values()].at(-1).request.content.title).toBe('Critical: Fault A');
+});
+
+test('without permission every tab has the badge, and Settings says what is missing', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+  for (const path of ['/transactions', '/reports', '/map']) server.replies[`GET ${path}`] = () => list([]);
+  await signIn();
+  await raise(alert('A'));
+  for (const tab of ['Dispensers', 'Transactions', 'Map', 'Reports']) {
+    await tap(tab);
+    expect(screen.getByLabelText('Alerts, 1 open')).toBeOnTheScreen();
+  }
+  await tap('Dashboard', 'Settings');
+  expect(screen.getByText(/^Notification permission is missing/)).toBeOnTheScreen();
+});
+
 test('without permission the badge still shows, before the next refresh', async () => {
   await signIn();
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
   server.replies['GET /dashboard'] = () => dashboard({ openAlertsAnywhere: 1 });
   await raise(alert('A'));
   expect(shown()).toEqual([]);

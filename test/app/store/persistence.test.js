@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Directory } from 'expo-file-system';
-import { dismissAllNotificationsAsync } from 'expo-notifications';
+import { tray } from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { Appearance } from 'react-native';
 import { MAX_CACHE_CHARACTERS } from '../../../app/store/storedReplies';
@@ -36,13 +36,14 @@ test('the cache stays within its bound, and still opens the Dashboard offline', 
 
 test('a 401 clears the token, the cache, downloaded reports and notifications', async () => {
   await signIn();
+  tray.set('an-alert', {});
   server.replies['GET /dashboard'] = refuse(401, 'Sign in again.');
   await wait(6);
   expect(screen.getByLabelText('Sign in')).toBeOnTheScreen();
   expect(await SecureStore.getItemAsync('session-token')).toBeNull();
   expect(await stored()).not.toMatch(/Harbour Road|admin@/);
   expect(Directory.prototype.delete).toHaveBeenCalled();
-  expect(dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(tray.size).toBe(0);
 });
 
 test('a reply that comes after signing out is not kept', async () => {

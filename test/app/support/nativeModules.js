@@ -26,26 +26,53 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
+// iOS refuses an item while the phone is locked, unless it was stored as readable after the first unlock.
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
+  const phone = { locked: false };
   return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => keychain.set(key, value),
+    phone,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+    async getItemAsync(key) {
+      const item = keychain.get(key);
+      if (item && phone.locked && item.keychainAccessible !== 1) throw new Error('User interaction is not allowed.');
+      return item?.value ?? null;
+    },
+    setItemAsync: async (key, value, options) => keychain.set(key, { value, ...options }),
     deleteItemAsync: async (key) => keychain.delete(key),
   };
 });
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  scheduleNotificationAsync: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(() => null),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+// Android drops a new notification while 50 are in the tray.
+jest.mock('expo-notifications', () => {
+  const tray = new Map();
+  return {
+    tray,
+    AndroidImportance: { NONE: 2, HIGH: 6 },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => ({})),
+    getNotificationChannelAsync: jest.fn(async () => ({ importance: 6 })),
+    requestPermissionsAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(),
+    scheduleNotificationAsync: jest.fn(async (request) => {
+      if (tray.size < 50) tray.set(request.identifier, { date: Date.now(), request });
+    }),
+    getPresentedNotificationsAsync: async () => [...tray.values()],
+    dismissNotificationAsync: async (identifier) => tray.delete(identifier),
+    dismissAllNotificationsAsync: async () => tray.clear(),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  };
+});
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  getStatusAsync: jest.fn(async () => 2),
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(async () => {}),
 }));
 
 jest.mock('expo-file-system', () => {
@@ -76,6 +103,3 @@ jest.mock('react-native-maps', () => {
   MapView.prototype.animateToRegion = jest.fn();
   return { __esModule: true, default: MapView, Marker: 'Marker' };
 });
-
-// React Navigation's stack still imports InteractionManager, and React Native would say so in every test file.
-jest.mock('react-native/Libraries/Utilities/warnOnce');

@@ -1,6 +1,9 @@
 // Runs the whole app on fake timers, with scripted replies in place of the network.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import * as Notifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { App } from '../../../app/App';
 import { client } from '../../../app/services/http';
@@ -33,6 +36,11 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(sample.NOW) });
   await Promise.all([AsyncStorage.clear(), tokenStorage.clear()]);
   Object.assign(server, { calls: [], raised: [], down: false });
+  AppState.currentState = 'active';
+  Constants.executionEnvironment = 'standalone';
+  SecureStore.phone.locked = false;
+  Notifications.tray.clear();
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
   server.replies = {
     'GET /health': () => ({ status: 'ok' }),
     'POST /auth/sign-in': () => ({ token: 'secret-token', user: sample.user }),
@@ -75,6 +83,10 @@ export async function restart() {
 
 export async function signIn() {
   await launch();
+  await enterCredentials();
+}
+
+export async function enterCredentials() {
   fireEvent.changeText(screen.getByLabelText('Email'), sample.user.email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'a password');
   await tap('Sign in');
@@ -82,6 +94,7 @@ export async function signIn() {
 }
 
 export async function moveApp(state) {
+  AppState.currentState = state;
   act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
   await wait();
 }

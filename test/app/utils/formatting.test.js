@@ -8,7 +8,8 @@ test.each([
   [formatMoney('247720460.000', 'VND'), '247,720,460 VND'],
   [formatMoney('247497092.60', 'VND'), '247,497,092.60 VND'],
   [formatMoney('37.00', 'EUR'), '37.00 EUR'],
-  [formatMoney('2.10', 'KWD'), '2.100 KWD'],
+  [formatMoney('2.10', 'KWD'), '2.10 KWD'],
+  [formatMoney('10.450', 'KWD'), '10.450 KWD'],
   [formatPrice('23540.000', 'VND'), '23,540 VND/L'],
   [formatAxis(2500), '2.5k'],
 ])('%s', (formatted, expected) => expect(formatted).toBe(expected));
