@@ -16,6 +16,8 @@ export default defineConfig({
     // No site in the tests is in the phone's zone, so a time shown in the wrong one cannot pass.
     timezoneId: 'America/New_York',
     reducedMotion: 'reduce',
+    // Only the tests of installing allow the service worker, as it would hide requests from `page.route`.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH },
   },

@@ -6,6 +6,9 @@ import { createTraffic } from './traffic.js';
 const MINUTE_MS = 60_000;
 const MEAN_MINUTES_BETWEEN_INCIDENTS = 75;
 const DROPOUT_SHARE = 0.15;
+// Only this share of incidents can be critical, since each of those waits on the Dashboard for someone to see it.
+const CRITICAL_SHARE = 0.01;
+const EVERYDAY_FAULTS = Object.keys(FAULTS).filter((code) => FAULTS[code].severity !== 'critical');
 const LONGEST_QUEUE = 3;
 
 /**
@@ -44,7 +47,7 @@ export function createForecourt({ seed, since, litresPerPump, incidents, record 
   }
 
   function trouble(pump, time) {
-    const code = chance.oneOf(Object.keys(FAULTS));
+    const code = chance.oneOf(chance.happens(CRITICAL_SHARE) ? Object.keys(FAULTS) : EVERYDAY_FAULTS);
     if (chance.happens(DROPOUT_SHARE)) {
       pump.offline = true;
       plan(time + chance.between(3, 10) * MINUTE_MS, () => (pump.offline = false));

@@ -41,13 +41,14 @@ test('the top line follows the worst problem, leads to it, and is absent when al
   await phone.wait(100);
   await site.send({ type: 'heartbeat', pump: 1, locked: true });
   await site.raise('critical', 'Leak detected');
-  await expect(problem).toContainText(/1 open critical alert.*Leak detectedPump 1 · Harbour Road/);
+  await expect(problem).toContainText(/1 open critical alert.*Pump 1, Harbour Road · Leak detected/);
   await expect(phone.button('Alert: 0')).toBeVisible();
   await problem.click();
   await expect(phone.part('condition')).toContainText(/Locked.*Fault not cleared.*Locked at the site/);
   await phone.tap(/^Acknowledge Leak/, 'Acknowledge', 'Back');
 
-  await expect(problem).toContainText(/1 silent gateway.*Went silent 1 min agoRing Road/);
+  await expect(problem).toContainText(/1 silent gateway.*Ring Road · went silent 1 min ago/);
+  await expect(phone.part('other-problems')).toContainText('1 fault not cleared');
   await problem.click();
   await expect(phone.part('dispenser-row')).toHaveText([/Offline.*Ring Road/]);
   await other.beat();
@@ -64,10 +65,34 @@ test('it is not all clear while a gateway is silent', async ({ phone, station })
   const site = await station.site('Harbour Road');
   await phone.signIn();
   await phone.wait(100);
-  await expect(phone.part('newest-alerts')).toContainText('No open alerts1 silent gateway cannot send alerts.');
+  await expect(phone.part('problem')).toContainText('1 silent gateway');
+  await expect(phone.text('All clear')).toHaveCount(0);
   await site.beat();
   await phone.wait();
   await expect(phone.text('All clear')).toBeVisible();
+});
+
+test('it is not all clear while no pump is available', async ({ phone, station }) => {
+  const site = await station.site('Harbour Road', { pumps: 3 });
+  await site.send(...[1, 2, 3].map((pump) => ({ type: 'heartbeat', pump, locked: true })));
+  await phone.signIn();
+  await expect(phone.part('problem')).toContainText('1 site with no pump available');
+  await expect(phone.text('All clear')).toHaveCount(0);
+});
+
+test("a critical alert is in view on its pump under 30 newer warnings, and from another site's view", async ({
+  phone,
+  station,
+}) => {
+  const site = await station.site('Harbour Road');
+  await station.site('Ring Road');
+  await site.raise('critical', 'Leak detected');
+  for (let number = 1; number <= 30; number += 1) await site.raise('warning', `Warning ${number}`);
+  await phone.signIn();
+  await phone.pick(/^Site:/, 'Ring');
+  await expect(phone.part('problem')).toContainText('1 critical alert elsewhere');
+  await phone.part('problem').click();
+  await expect(phone.part('alert-row').filter({ hasText: 'Leak detected' })).toBeInViewport();
 });
 
 test('a flood of warnings does not hide older critical alerts', async ({ phone, station }) => {
@@ -123,7 +148,7 @@ test('the site filter is searchable, applies to every part and is remembered', a
 
   await expect(phone.button('Site: Cửa hàng số 27')).toBeVisible();
   await expect(phone.part('totals')).toContainText('10.00 L');
-  await expect(phone.part('hourly')).toContainText('Volume10.00 L');
+  await expect(phone.part('chosen-hour')).toContainText('10.00 L');
   await expect(phone.text('All clear')).toBeVisible();
   await expect(phone.button('Alerts, 1 open')).toBeVisible();
 });

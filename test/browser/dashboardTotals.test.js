@@ -19,39 +19,63 @@ test('currencies stay apart, and a row shows what was charged and the change onl
   await zurich.sell({ volume: 20 });
   await phone.signIn();
 
-  await expect(phone.part('totals')).toContainText(/150\.00\sL.*3 sales.*37\.00 CHF.*240\.50 EUR/);
+  await expect(phone.part('totals')).toContainText(/150\.00\sL.*37\.00 CHF240\.50 EUR · charged\s240\.523 sales/);
   await expect(phone.part('site-row')).toHaveText([
-    /^Harbour Road130\.00\sL2 sales · 1 of 1 available240\.50 EURcharged 240\.52.*\+20\.0% vs last week$/,
-    /^Lake Road20\.00\sL1 sale · 1 of 1 available37\.00 CHF$/,
+    /^Harbour Road.*Level130\sL240\.50 EUR$/,
+    /^Lake Road1 sale20\sL37\.00 CHF$/,
   ]);
 });
 
-test('tapping a site shows its local time and its split by grade', async ({ phone, station }) => {
-  const site = await station.site('Harbour Road', { timeZone: 'Asia/Kolkata' });
+test('three sales of 41 L at 0.085 KWD are 10.47, with 10.455 charged', async ({ phone, station }) => {
+  const site = await station.site('Gulf Road', { currency: 'KWD' });
+  await site.sell(...Array(3).fill({ volume: 41, unitPrice: '0.085', amount: '3.485' }));
+  await phone.signIn();
+  await expect(phone.part('totals')).toContainText('10.47 KWD · charged 10.455');
+});
+
+test("a site's pumps, grades and payments add up, and each pump or grade opens its sales", async ({
+  phone,
+  station,
+}) => {
+  const site = await station.site('Harbour Road', { pumps: 2, timeZone: 'Asia/Kolkata' });
   await station.site('Ring Road');
-  await site.sell({ volume: 10 }, { volume: 30, nozzle: 2 });
+  await site.sell({ volume: 10, paymentMethod: 'cash' }, { volume: 30, pump: 2, paymentMethod: 'card' });
   await phone.signIn();
   await phone.tap(/^Harbour Road/);
-  await expect(phone.text('19:00 local time')).toBeVisible();
-  await expect(phone.part('meter')).toHaveText([
-    'Unleaded30.00 L75% · 1 sale55.50 EUR',
-    'Diesel10.00 L25% · 1 sale18.50 EUR',
+  await expect(phone.text('19:00 at Harbour Road')).toBeVisible();
+  await expect(phone.part('pump-row')).toHaveText([/^Pump 1.*Idle10\.00\sL1 sale/, /^Pump 2.*Idle30\.00\sL1 sale/]);
+  await expect(phone.part('grade-row')).toHaveText([
+    /^Diesel40\.00\sL2 sales · 74\.00 EUR/,
+    /^Unleaded0\.00\sL0 sales/,
   ]);
+  await expect(phone.part('payment-row')).toHaveText([/^card55\.50 EUR1 sale/i, /^cash18\.50 EUR1 sale/i]);
+
+  await phone.part('pump-row').last().click();
+  await expect(phone.part('transaction-row')).toHaveText([/30\.00\sL/]);
+  await phone.openTab('Dashboard');
+  await phone.part('grade-row').first().click();
+  await expect(phone.part('transaction-row')).toHaveCount(2);
 });
 
-test('a total says when it may be wrong', async ({ phone, station }) => {
-  const silent = await station.site('Harbour Road');
-  await station.site('New Road', { online: false });
-  await silent.sell({ amount: '50.00' }, { pump: 9 }, { volume: 'lots' });
-  await phone.signIn();
+test('a total says when it may be wrong, and each warning opens just those sales', async ({ phone, station }) => {
+  const site = await station.site('Harbour Road');
+  await site.sell({ amount: '50.00' }, {}, { pump: 9 }, { volume: 'lots' }, { externalId: 'mistake' });
+  await site.send({ type: 'void', externalId: 'mistake' });
+  await station.operator('viewer@example.com', [site]);
+  await phone.signIn('viewer@example.com');
   await phone.wait(300);
-  await expect(
-    phone.text('May differ from the tills: 1 silent gateway, 2 refused sales, 1 amount mismatch'),
-  ).toBeVisible();
-  await expect(phone.part('site-row')).toHaveText([
-    /^Harbour Road.*as of 15:30.*2 refused sales.*1 amount mismatch$/,
-    /^New Road.*never connected$/,
-  ]);
+  await expect(phone.part('day-notes')).toContainText(
+    /Gateway silent, as of 15:30.*2 refused sales.*1 amount mismatch/,
+  );
+
+  await phone.tap(/1 amount mismatch/);
+  await expect(phone.part('transaction-row')).toHaveText([/charged\s50\.00/]);
+  await phone.openTab('Dashboard');
+  await phone.part('day-total').click();
+  await expect(phone.text('2 sales, newest first')).toBeVisible();
+  await phone.openTab('Dashboard');
+  await phone.tap(/2 refused sales/);
+  await expect(phone.part('refused-row')).toHaveCount(2);
 });
 
 test('rows sort three ways, and keep their places while in use', async ({ phone, station }) => {
@@ -62,16 +86,16 @@ test('rows sort three ways, and keep their places while in use', async ({ phone,
   const rows = phone.part('site-row');
   await phone.signIn();
   await expect(rows).toHaveText(startingWith('Cedar', 'Ash', 'Birch'));
-  await phone.choice('Name').click();
+  await phone.sortBy('Name');
   await expect(rows).toHaveText(startingWith('Ash', 'Birch', 'Cedar'));
-  await phone.choice('Volume').tap();
+  await phone.sortBy('Volume');
   await expect(rows).toHaveText(startingWith('Birch', 'Ash', 'Cedar'));
 
   await cedar.sell({ volume: 90 });
   await phone.wait();
-  await expect(rows).toHaveText(startingWith('Birch', 'Ash', 'Cedar90'));
+  await expect(rows).toHaveText(startingWith('Birch', 'Ash', 'Cedar.*90'));
   await phone.wait(10);
-  await expect(rows).toHaveText(startingWith('Cedar90', 'Birch', 'Ash'));
+  await expect(rows).toHaveText(startingWith('Cedar.*90', 'Birch', 'Ash'));
 });
 
 test('of 500 sites five show, and the full list draws only those near the view', async ({ phone, station }) => {

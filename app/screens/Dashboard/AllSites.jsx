@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
+import { Row } from '../../components/common/Layout';
 import { DetailScreen } from '../../components/screen/Screen';
 import { LiveList } from '../../components/screen/Scroller';
 import { useInfiniteList } from '../../hooks/useInfiniteList';
@@ -28,7 +29,7 @@ export function AllSites({ navigation, route: { params: { date, only } = {} } })
         testID="all-sites"
         live={live}
         items={sites}
-        header={<SiteSort />}
+        header={<Row><SiteSort /></Row>}
         initialNumToRender={12}
         {...touchProps}
         row={(site) => <SiteRow site={site} onChoose={navigateTo.site} />}

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Column, Row } from '../../components/common/Layout';
@@ -17,7 +17,7 @@ import { VolumeByHour } from './VolumeByHour';
 
 function PastDayBand({ dateLabel, onToday }) {
   return (
-    <Row spread wrap style={[styles.band, { backgroundColor: usePalette().blue.tint }]}>
+    <View style={[styles.band, { backgroundColor: usePalette().blue.tint }]}><Row spread wrap style={styles.close}>
       <Row style={styles.date}>
         <Icon name="calendar" tone="blue" size={16} />
         <Text type="strong" tone="blue" role="heading" aria-level={2}>
@@ -31,7 +31,7 @@ function PastDayBand({ dateLabel, onToday }) {
           </Text>
         </Tappable>
       )}
-    </Row>
+    </Row></View>
   );
 }
 
@@ -120,11 +120,11 @@ export function DayCard({ reading, dateLabel, links, onToday }) {
 const styles = StyleSheet.create({
   card: { gap: GAP.tight, paddingVertical: GAP.medium, overflow: 'hidden' },
   band: {
+    
     marginTop: -GAP.medium,
     marginHorizontal: -GAP.gutter,
     marginBottom: GAP.tight,
     paddingHorizontal: GAP.gutter,
-    rowGap: 0,
   },
   date: { minHeight: TOUCH_SIZE },
   close: { rowGap: 0 },

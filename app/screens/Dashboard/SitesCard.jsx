@@ -14,8 +14,7 @@ export const SitesCard = memo(function SitesCard({ sites, siteCount, sort, date,
   const navigateTo = useNavigateTo();
   const ordered = useSteadyOrder(sites, sort, steady);
   return (
-    <Card testID="sites" icon="map-pin" title="Sites" style={styles.snug}>
-      <SiteSort />
+    <Card testID="sites" icon="map-pin" title="Sites" aside={<SiteSort />} style={styles.snug}>
       <Column>
         {ordered.map((site) => (
           <SiteRow key={site.id} site={site} onChoose={navigateTo.site} />
@@ -32,4 +31,4 @@ export const SitesCard = memo(function SitesCard({ sites, siteCount, sort, date,
   );
 });
 
-const styles = StyleSheet.create({ snug: { gap: GAP.tight, paddingBottom: GAP.tight } });
+const styles = StyleSheet.create({ snug: { gap: GAP.tight, paddingTop: GAP.small, paddingBottom: GAP.tight } });

@@ -7,17 +7,15 @@ export const LAST_HOUR = 23;
 export const withinDay = (hour) => Math.min(LAST_HOUR, Math.max(0, hour));
 
 /**
- * An hour is `complete` once some site has finished it, and is then set against just those sites' last week. It is
- * `partial` until every site has.
+ * An hour is `partial` while some site, such as one further west, has yet to finish it. Once `complete`, it is set
+ * against the last week of just the sites that were heard in it.
  */
 export const hoursOf = ({ hourly, partialHours, likeForLike }) =>
-  hourly.map(({ hour, volume, lastWeekVolume }) => ({
-    hour,
-    volume,
-    lastWeek: likeForLike[hour] ?? lastWeekVolume,
-    complete: hour < likeForLike.length,
-    partial: partialHours.includes(hour),
-  }));
+  hourly.map(({ hour, volume, lastWeekVolume }) => {
+    const partial = partialHours.includes(hour);
+    const complete = hour < likeForLike.length && !partial;
+    return { hour, volume, lastWeek: complete ? likeForLike[hour] : lastWeekVolume, complete, partial };
+  });
 
 const litres = (volume) => (volume === null ? null : Number(volume));
 

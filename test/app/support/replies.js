@@ -92,7 +92,7 @@ export const dispenser = {
   lockedFlag: false,
   lastSeenAt: NOW,
   currency: 'EUR',
-  nozzles: [{ number: 1, grade: 'Diesel', unitPrice: '1.850' }],
+  nozzles: [{ id: 'nozzle-1', number: 1, grade: 'Diesel', unitPrice: '1.850' }],
   command: null,
   alerts: [],
   transactions: [],

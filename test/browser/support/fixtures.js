@@ -25,6 +25,10 @@ function phoneFor(page, station) {
       await page.getByRole('searchbox').last().fill(option);
       await phone.sheet.getByRole('radio').first().click();
     },
+    async sortBy(word) {
+      await phone.button(/^Sort:/).tap();
+      await phone.choice(word).tap();
+    },
     async fill(values) {
       for (const [label, value] of Object.entries(values)) await phone.field(label).fill(value);
     },
@@ -65,8 +69,11 @@ function phoneFor(page, station) {
 }
 
 export const test = base.extend({
-  async station({ browserName: _ }, provide) {
-    const station = await startStation();
+  /** The folder of the browser build that the server serves, if not the usual one. */
+  webDir: [undefined, { option: true }],
+
+  async station({ webDir }, provide) {
+    const station = await startStation(webDir);
     await provide(station);
     await station.close();
   },

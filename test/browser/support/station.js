@@ -9,16 +9,19 @@ export const PASSWORD = 'forecourt test';
 export const ADMIN = 'admin@example.com';
 
 const WEB_DIR = fileURLToPath(new URL('../../../dist', import.meta.url));
+const HOUR_MS = 3_600_000;
 const NOZZLES = ['Diesel', 'Unleaded'].map((grade, index) => ({ number: index + 1, grade, unitPrice: '1.850' }));
 
-export async function startStation() {
+export const WEEK_MS = 168 * HOUR_MS;
+
+export async function startStation(webDir = WEB_DIR) {
   let ahead = START - Date.now();
   let salesMade = 0;
   const now = () => Date.now() + ahead;
   const server = await startServer({
     now,
     timedJobs: false,
-    webDir: WEB_DIR,
+    webDir,
     admin: { email: ADMIN, password: PASSWORD },
   });
   const admin = await signIn(server.url, { email: ADMIN, password: PASSWORD });
@@ -55,6 +58,14 @@ export async function startStation() {
       send,
       beat: () => send(...numbers.map((pump) => ({ type: 'heartbeat', pump }))),
       sell: (...sales) => send(...sales.map(sale)),
+      /** A sale every 5 minutes from `from` up to `to`, which are epoch milliseconds. */
+      trade(from, to, changes) {
+        const times = Array.from(
+          { length: Math.floor((to - from) / 300_000) + 1 },
+          (_, index) => from + index * 300_000,
+        );
+        return controls.sell(...times.map((time) => ({ endedAt: new Date(time).toISOString(), ...changes })));
+      },
       raise: (severity, message, pump = 1) => send({ type: 'alert', pump, severity, message, code: message }),
       commands: async (wait = 0) => (await gateway.get(`/gateway/commands?wait=${wait}`)).items,
       async answerCommand(result = { ok: true }) {
@@ -83,6 +94,8 @@ export async function startStation() {
     runJobs: server.runJobs,
     now,
     skip: (ms) => (ahead += ms),
+    /** Epoch milliseconds for a time of the first day in Berlin. */
+    at: (clock) => Date.parse(`2026-06-10T${clock}:00+02:00`),
     admin: { ...admin, patch },
     site,
     operator,
