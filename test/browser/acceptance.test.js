@@ -164,7 +164,7 @@ test('10. Sales report', async ({ page, phone, station }) => {
   const site = await station.site('=1+1');
   await site.sell({ volume: '20.000' }, { volume: '10.100' }, { volume: '5.000', grade: 'Dầu DO 0,05-II' });
   await phone.signIn();
-  await expect(phone.part('totals')).toContainText(/35\.10\sL.*3 sales.*64\.94 EUR/);
+  await expect(phone.part('totals')).toContainText(/35\.10\sL.*64\.94 EUR.*3 sales/);
 
   await phone.openTab('Reports');
   await phone.tap('Generate report');
@@ -192,6 +192,8 @@ test('11. Dark mode', async ({ page, phone, station }) => {
 
   await phone.loseSignal();
   await page.reload();
+  await expectDark('Settings');
+  await phone.tap('Back');
   for (const tab of ['Dashboard', 'Dispensers', 'Transactions', 'Map', 'Reports']) {
     await phone.openTab(tab);
     await expectDark(tab);

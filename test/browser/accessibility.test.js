@@ -31,7 +31,9 @@ for (const colorScheme of ['light', 'dark']) {
         [[], phone.part('site-row')],
         [[/^Site:/], phone.choice('Ring Road')],
         [['Close', /^Acknowledge A critical/], phone.sheet],
-        [['Close', /^Harbour Road/], phone.part('meter')],
+        [['Close', /^Sort:/], phone.sheet],
+        [['Close', /^Harbour Road/], phone.part('pump-row')],
+        [['Previous day'], phone.button('Back to today')],
       );
       await context.setOffline(true);
       await check(phone, [[], phone.text(/^Offline —/)]);

@@ -100,5 +100,7 @@ test('Users Admin sets control, disables and enables, but keeps the last adminis
   await phone.tap('Back', /^admin@/);
   await phone.choice('Operator').click();
   await phone.tap('Save');
+  await expect(phone.sheet).toContainText(/administrator/);
+  await phone.sheet.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('alert')).toContainText(/last active administrator/);
 });

@@ -43,10 +43,63 @@ test('when two users press at once, one command is pending', async ({ phone, sta
   expect(await site.commands()).toHaveLength(1);
 });
 
-test('an offline dispenser refuses a lock', async ({ phone }) => {
+test('an offline dispenser says so before a reason is typed, and its sale is only the last known', async ({
+  phone,
+}) => {
+  await phone.tap('Close');
+  await site.send({ type: 'heartbeat', pump: 1, sale: { nozzle: 1, volume: '7.5', amount: '13.88' } });
   await phone.wait(100);
-  await phone.tap('Lock dispenser');
+  await expect(phone.part('condition')).toContainText(/Offline.*Last known/i);
+  await expect(phone.text('Sale in progress')).toHaveCount(0);
+  await phone.tap('Lock');
   await expect(phone.text('Dispenser offline')).toBeVisible();
+  await expect(phone.field('Reason (optional)')).toHaveCount(0);
+});
+
+test('who locked a pump and why is on its detail, its Unlock sheet and its row', async ({ phone }) => {
+  const note = 'Locked by operator@example.com just now: “Hose split. Do not unlock”';
+  await expect(phone.sheet).toContainText(/Pump 1.*Harbour Road/);
+  await phone.fill({ 'Reason (optional)': 'Hose split. Do not unlock' });
+  await phone.tap('Lock dispenser');
+  await site.answerCommand();
+  await expect(phone.part('condition')).toContainText(note);
+  await phone.tap('Unlock');
+  await expect(phone.sheet).toContainText(note);
+  await phone.tap('Close', 'Back');
+  await expect(phone.part('dispenser-row')).toContainText(note);
+});
+
+test('a sheet closes with its screen', async ({ page, phone }) => {
+  await expect(phone.sheet).toBeVisible();
+  await page.goBack();
+  await expect(phone.part('dispenser-row')).toBeVisible();
+  await expect(phone.sheet).toHaveCount(0);
+});
+
+test('the line under the status says what the pump last did', async ({ phone, station }) => {
+  await phone.tap('Lock dispenser');
+  const [{ id: commandId }] = await site.commands(10);
+  await phone.wait(40);
+  await station.runJobs('commandTimeouts');
+  await expect(phone.part('condition')).toContainText('timed out');
+
+  await site.send({ type: 'command-result', commandId, ok: true });
+  await phone.wait();
+  await expect(phone.part('condition')).toContainText(/Locked.*Lock carried out late/);
+
+  await site.send({ type: 'heartbeat', pump: 1, locked: false });
+  await phone.wait();
+  await expect(phone.part('condition')).toContainText('Idle');
+  await expect(phone.part('condition')).not.toContainText(/confirmed|carried out/);
+});
+
+test('"Pending" ends after 30 s on a phone that has lost its signal', async ({ phone }) => {
+  await phone.tap('Lock dispenser');
+  await expect(phone.button('Pending')).toBeVisible();
+  await phone.loseSignal();
+  await phone.wait(31);
+  await expect(phone.part('condition')).toContainText('has had its 30 s');
+  await expect(phone.button('Pending')).toHaveCount(0);
 });
 
 test('a permission taken away shows the refusal, then removes the button', async ({ phone, station }) => {

@@ -56,7 +56,10 @@ test('the top line follows the worst problem, leads to it, and is absent when al
 
   await expect(problem).toContainText('1 critical fault not cleared');
   await expect(phone.text('All clear')).toHaveCount(0);
-  await site.send({ type: 'alert-resolved', pump: 1, code: 'Leak detected' });
+  await site.send(
+    { type: 'alert-resolved', pump: 1, code: 'Leak detected' },
+    { type: 'heartbeat', pump: 1, locked: false },
+  );
   await phone.wait();
   await expect(problem).toHaveCount(0);
 });

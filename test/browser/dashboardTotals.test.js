@@ -14,7 +14,7 @@ test('currencies stay apart, and a row shows what was charged and the change onl
     { volume: 100, endedAt: lastWeek('09:00') },
     { volume: 500, endedAt: lastWeek('15:10') },
     { volume: 120, endedAt: today('09:00'), amount: '222.02' },
-    { volume: 10, endedAt: today('15:10') },
+    { volume: 10, endedAt: today('15:25') },
   );
   await zurich.sell({ volume: 20 });
   await phone.signIn();

@@ -15,7 +15,7 @@ export function RefusedSales({ route }) {
       endpoint={endpoints.refusedSales}
       args={{ id, date }}
       row={({ externalId, pump, volume, reason, receivedAt }) => (
-        <ListRow
+        <ListRow testID="refused-row"
           icon="x-circle"
           tone="amber"
           title={joinWithDots(pump && `Pump ${pump}`, volume && formatVolume(volume)) || 'Unreadable sale'}
