@@ -31,6 +31,8 @@ test.each([
     expect(Math.abs(site.change)).toBeLessThan(15);
   }
   expect((await admin.get('/dispensers?located=false')).total).toBe(1);
+  const noticed = (await admin.get('/alerts?source=server')).items.map(({ code }) => code);
+  expect(noticed).toEqual(expect.arrayContaining(['NO_SALES', 'SLOW_FLOW', 'UNRECORDED_FUEL']));
 });
 
 test('the command prints three working sign-ins, keeps its gateways running and stops cleanly', async () => {

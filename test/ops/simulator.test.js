@@ -1,3 +1,4 @@
+import { readFault } from '../../server/simulator/plantedFaults.js';
 import { createSimulator } from '../../server/simulator/simulator.js';
 import { startServer } from '../../server/start.js';
 import { scratchFolder } from './support/cli.js';
@@ -161,5 +162,33 @@ describe('commands', () => {
     await until(async () => (await firstPump()).status === 'locked');
     await admin.post(`/sites/${site.id}/gateway-key`);
     expect(await outcome).toMatchObject({ status: 401 });
+  });
+});
+
+describe('planted faults', () => {
+  const SITE = { pumps: [1, 2, 3].map((pump) => ({ pump, nozzles: [{ grade: 'Diesel' }] })) };
+
+  test.each([
+    ['no-sales:2', 'NO_SALES', 240],
+    ['Slow-Flow: 2', 'SLOW_FLOW', 360],
+    ['unrecorded-fuel:2', 'UNRECORDED_FUEL', 120],
+    ['offline:2', 'PUMP_OFFLINE', 10],
+    ['silent-gateway', 'GATEWAY_SILENT', 10],
+    ['wrong-clock', 'GATEWAY_CLOCK', 60],
+  ])('%s is noticed as %s, and as nothing else', async (fault, code, minutes) => {
+    const { server, admin, simulator, after } = await simulate({ sitePumps: [1, 2, 3], since: EVENING - 8 * DAY_MS });
+    await after(0);
+    simulator.plant(readFault(fault, SITE), EVENING + 1000);
+    let codes = [];
+    for (let minute = 0; minute < minutes && codes.length === 0; minute += 1) {
+      await after(60);
+      await server.runJobs('watchContact', 'watchSales');
+      codes = (await admin.get('/alerts')).items.map((alert) => alert.code);
+    }
+    expect(codes).toEqual([code]);
+  });
+
+  test('one that the site cannot have is refused with the choices', () => {
+    expect(() => readFault('no-grade:Petrol', SITE)).toThrow('name one of Diesel');
   });
 });

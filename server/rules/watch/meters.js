@@ -2,6 +2,7 @@
 import { sumOf } from '../sums.js';
 import { MINUTE } from '../time.js';
 import { finding, nozzleKey, timeInWords, WEEK } from './findings.js';
+import { unsoldMl, withRange } from './soldRanges.js';
 
 const TOLERANCE_ML = 5000;
 const READINGS_KEPT = 3;
@@ -13,7 +14,7 @@ export const GAP_WAIT_MS = 5 * MINUTE;
 const mostPumpedMl = (ms) => Math.min(40_000_000, Math.max(2_000_000, (200_000 * ms) / MINUTE));
 
 /** `readings` has each dispenser's last few for each nozzle. Each says where the meter should now stand. */
-export const noMeters = () => ({ readings: {}, gaps: [] });
+export const noMeters = () => ({ readings: {}, sold: {}, gaps: [] });
 
 /** Where the meter stood before a sale, or null if its readings are missing, zero, stuck or at odds with its volume. */
 function startOf({ totalizerStart, totalizerEnd, volume }, previous) {
@@ -80,10 +81,16 @@ export function addToMeters(meters, sale) {
   for (const reading of own) reading.expectedMl += sale.volume + accountedMl;
   if (startMl === null) return;
   const endMl = startMl + sale.volume;
+  const key = nozzleKey(sale);
+  meters.sold[key] = withRange(meters.sold[key], startMl, endMl);
   if (own.push({ at: sale.endedAt, endMl, expectedMl: endMl }) > READINGS_KEPT) own.shift();
 }
 
-const unfilled = ({ gaps }) => gaps.filter(({ missingMl }) => missingMl > TOLERANCE_ML);
+// After a gateway's clock is put back, two runs of sales alternate, and each leaves gaps that the other fills.
+const unfilled = ({ gaps, sold }) =>
+  gaps
+    .map((gap) => ({ ...gap, missingMl: Math.min(gap.missingMl, unsoldMl(sold[nozzleKey(gap)], gap)) }))
+    .filter(({ missingMl }) => missingMl > TOLERANCE_ML);
 
 /** The gaps that no sale has filled in time. */
 export const dueGaps = (meters, now) => unfilled(meters).filter(({ dueAt }) => dueAt <= now);

@@ -86,3 +86,13 @@ test('a time of day needs its day', async () => {
     fields: { toTime: 'Choose the day that this time is on' },
   });
 });
+
+test("`dayAt` lists the Dashboard's sales, although its sites are on different dates", async () => {
+  for (const timeZone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+    const site = await server.addSite({ timeZone });
+    await site.send(...Array.from({ length: 30 }, (_, hours) => sale({ endedAt: secondsIn(-3600 * hours) })));
+  }
+  const { dates, generatedAt, totals } = await server.admin.get('/dashboard');
+  const { items, total } = await everyPage({ dayAt: generatedAt });
+  expect([dates.length, items.length, total]).toEqual([2, totals.sales, totals.sales]);
+});

@@ -84,3 +84,11 @@ test.each(['tom@example,com', 'tom@example..com', 'tom;ann@example.com', 'tom@ex
     expect(await server.admin.status('POST /users', { email, role: 'operator' })).toBe(400);
   },
 );
+
+test("an edit of a user's sites keeps what another administrator changed meanwhile", async () => {
+  const [kept, taken, added] = [await server.addSite(), await server.addSite(), await server.addSite()];
+  const user = await server.addUser([kept, taken]);
+  await edit(user, { siteIds: [kept.id] });
+  await edit(user, { siteIds: [kept.id, taken.id, added.id], previous: { siteIds: [kept.id, taken.id] } });
+  expect((await user.get('/me')).siteIds.sort()).toEqual([kept.id, added.id].sort());
+});
