@@ -73,6 +73,9 @@ export function insertMany(connection, { table, columnList, onConflict }, rows) 
 
 export const inList = (db, column, values) => db.raw('?? = any(?)', [column, values]);
 
+// Its planner has statistics to choose by.
+export const indexedBy = (db, table) => db.raw('??', [table]);
+
 export const inCorrelated = (db, column, subquery) => db.raw('?? = any(array ?)', [column, subquery]);
 
 export const holdLock = (trx, name) =>

@@ -45,6 +45,9 @@ export const withLongQueries = (trx, work) =>
 /** A `column in (…)` condition whose SQL is the same for any number of values. */
 export const inList = (db, column, values) => dialectOf(db).inList(db, column, values);
 
+/** A table to be read through one index, where SQLite would take another as just as good. */
+export const indexedBy = (db, table, index) => dialectOf(db).indexedBy(db, table, index);
+
 /** A join condition that runs `subquery` for each outer row and looks its results up in `column`. */
 export const inCorrelated = (db, column, subquery) => dialectOf(db).inCorrelated(db, column, subquery);
 
@@ -73,3 +76,6 @@ export async function pageOf(query, page) {
   const total = await countOf(query);
   return { items: await query.limit(PAGE_SIZE).offset((page - 1) * PAGE_SIZE), total };
 }
+
+/** Hides a condition from the planner, which would otherwise choose an index by it that reads or sorts far more. */
+export const unindexed = (db, condition, bindings = []) => db.raw(`coalesce(${condition}, false)`, bindings);

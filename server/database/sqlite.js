@@ -99,6 +99,8 @@ export function insertMany(connection, { table, columns, columnList, onConflict 
 export const inList = (db, column, values) =>
   db.raw('?? in (select value from json_each(?))', [column, bindable(values)]);
 
+export const indexedBy = (db, table, index) => db.raw('?? indexed by ??', [table, index]);
+
 export const inCorrelated = (db, column, subquery) => db.raw('?? in ?', [column, subquery]);
 
 // A writing transaction already has the whole database to itself.

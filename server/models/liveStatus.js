@@ -48,16 +48,17 @@ const busyOrTroubled = preparedWithin((db, scope) =>
     .groupBy('status', 'siteId'),
 );
 
-const alertCountsBySite = preparedWithin((db, scope) =>
-  db.unionAll(
-    Object.entries(COUNTED_ALERTS).map(([kind, filters]) =>
-      alertsWithin(db, scope, filters)
-        .select('siteId', db.raw(`'${kind}' as kind`))
-        .count({ count: '*' })
-        .groupBy('siteId'),
-    ),
-  ),
-);
+// Grouped outside the union, or SQLite would read every alert in order of site to save itself the sort.
+const alertCountsBySite = preparedWithin((db, scope) => {
+  const ofEachKind = Object.entries(COUNTED_ALERTS).map(([kind, filters]) =>
+    alertsWithin(db, scope, filters).select('siteId', db.raw(`'${kind}' as kind`)),
+  );
+  return db
+    .from(db.unionAll(ofEachKind).as('counted'))
+    .select('siteId', 'kind')
+    .count({ count: '*' })
+    .groupBy('siteId', 'kind');
+});
 
 const newestOpen = preparedWithin((db, scope) =>
   newestAlerts(db, scope, { state: 'open' }).limit(NEWEST_ALERTS, UNBOUND),

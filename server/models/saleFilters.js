@@ -1,17 +1,14 @@
 // Turns the filters of Transactions into queries. Each is steered to an index that is already in the list's order, so
 // that a page costs about the same wherever it is and however many sales there are.
-import { inCorrelated, inList } from '../database/sql.js';
+import { inCorrelated, inList, unindexed } from '../database/sql.js';
 import { labelKey } from '../rules/names.js';
 import { stretchesOf } from '../rules/stretches.js';
 import { sumOf } from '../rules/sums.js';
-import { hasFlag, IS_VOIDED, newestFirst } from './sales.js';
+import { hasFlag, IS_VOIDED, newestFirst, salesBySiteAndGrade } from './sales.js';
 import { siteIdsWithin, within } from './scope.js';
 
 // A run is one site's sales of one grade. A few runs are merged. Many are dense enough to pick out of all the sales.
 const MAX_MERGED_RUNS = 32;
-
-/** Hides a condition from the planner, which would otherwise use its index and then have to sort. */
-const unindexed = (db, condition, bindings = []) => db.raw(`coalesce(${condition}, false)`, bindings);
 
 /** The rows of `site_grades` that the filters choose. */
 export function runsOf(db, { scope, grade }) {
@@ -39,12 +36,13 @@ export async function stretchesFor(db, filters) {
 function merged(db, sales, runs, columns, depth) {
   for (const column of columns) sales.where(`sales.${column}`, db.ref(`runs.${column}`));
   const outer = runs.distinct(columns).as('runs');
-  if (!depth) return sales.from(outer).crossJoin('sales');
+  const table = columns.includes('siteId') ? salesBySiteAndGrade(db) : 'sales';
+  if (!depth) return sales.from(outer).crossJoin(table);
   return db
     .select('sales.seq')
     .from(outer)
     .crossJoin('sales')
-    .where(inCorrelated(db, 'sales.seq', sales.limit(depth)))
+    .where(inCorrelated(db, 'sales.seq', sales.from(table).limit(depth)))
     .orderByRaw('sales."endedAt" + 0 desc, sales.seq desc');
 }
 

@@ -1,18 +1,20 @@
 // Reads of many sales, in slices short enough that requests are served in between.
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { param, prepared, UNBOUND } from '../database/prepared.js';
+import { unindexed } from '../database/sql.js';
 import { gradeSpellingsAt } from './grades.js';
-import { IS_VOIDED } from './sales.js';
+import { IS_VOIDED, salesBySiteAndGrade } from './sales.js';
 
 const SLICE = 250;
 
 /**
  * Gives a function that yields these columns of a site's sales that ended from `start` until `end`, a slice at a time.
- * It reads one grade after another through the (siteId, grade, endedAt, seq) index, so they are not in order of time.
+ * It reads one grade after another, so they are not in order of time.
  */
 export function saleScanner(columns) {
   const readSlice = prepared((db) =>
-    db('sales')
+    db
+      .from(salesBySiteAndGrade(db))
       .select('seq', 'endedAt', ...columns)
       .where({ siteId: param('siteId'), grade: param('grade') })
       .whereRaw('("endedAt", seq) > (?, ?)', [param('endedAt'), param('seq')])
@@ -39,11 +41,11 @@ export const newestSaleNumber = async (db) => (await db('sales').max({ seq: 'seq
 export const salesStoredAfter = (db, siteId, { start, end }, seq) =>
   db('sales')
     .where('seq', '>', seq)
-    .whereRaw('coalesce("siteId" = ? and "endedAt" >= ? and "endedAt" < ?, false)', [siteId, start, end]);
+    .where(unindexed(db, '"siteId" = ? and "endedAt" >= ? and "endedAt" < ?', [siteId, start, end]));
 
 /** Uses the partial index of voided sales. */
 export const voidedSalesDuring = (db, siteId, { start, end }) =>
   db('sales')
     .whereRaw(IS_VOIDED)
     .whereBetween('endedAt', [start, end - 1])
-    .whereRaw('coalesce("siteId" = ?, false)', [siteId]);
+    .where(unindexed(db, '"siteId" = ?', [siteId]));

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { v7 as uuid } from 'uuid';
 import { param, prepared } from '../database/prepared.js';
-import { inList, saveRows } from '../database/sql.js';
+import { indexedBy, inList, saveRows } from '../database/sql.js';
 import { SIMULATED_ID_PREFIX } from '../rules/sales.js';
 
 export const newestFirst = (query) => query.orderBy('sales.endedAt', 'desc').orderBy('sales.seq', 'desc');
@@ -19,6 +19,9 @@ export const IS_VOIDED = `sales.status = 'voided'`;
 
 /** `flag` is one of `SALE_FLAGS`. */
 export const hasFlag = (flag) => `sales.flags like '%${flag}%'`;
+
+/** The sales, through the (siteId, grade, endedAt, seq) index. */
+export const salesBySiteAndGrade = (db) => indexedBy(db, 'sales', 'sales_siteid_grade_endedat_seq_index');
 
 export const findSale = (db, id) => described(db).where('sales.id', id).first();
 
