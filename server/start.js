@@ -9,6 +9,7 @@ import { startScheduler } from './jobs/scheduler.js';
 import { listen } from './listen.js';
 import { readSigningSecret } from './models/sessions.js';
 import { createFirstAdmin } from './services/administrators.js';
+import { createDashboards } from './services/dashboards.js';
 import { createPasswords } from './services/passwords.js';
 import { startServerRun } from './services/serverRun.js';
 import { createThrottle } from './services/throttle.js';
@@ -37,6 +38,7 @@ export async function startServer(settings = {}) {
     logger,
     throttles,
     passwords: createPasswords(),
+    dashboards: createDashboards({ db, clock }, location),
     writeHealth: createWriteHealth(),
     stopping: stopper.signal,
   };
@@ -48,6 +50,7 @@ export async function startServer(settings = {}) {
     stopper.abort();
     await Promise.all([http?.close(), services.wakeups?.close(), services.reportRunner?.close(), scheduler?.close()]);
     await Promise.all([services.mailRunner?.close(), services.passwords.close(), services.serverRun?.close()]);
+    await services.dashboards.close();
     await db.destroy();
     releaseFolder?.();
   }

@@ -1,10 +1,13 @@
-import { setImmediate as letRequestsRun } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { inTransaction } from '../database/sql.js';
 import { applyEvents } from '../ingest/index.js';
 import { salesAwaitingPump } from '../models/refusedSales.js';
 import { lockSite, updateSite } from '../models/sites.js';
 import { watchScheduleAfter } from '../rules/watch/habits.js';
 import { readEvent } from '../schemas/events.js';
+
+// Long enough for a request to finish, which takes several turns of the event loop.
+const PAUSE_MS = 5;
 
 /**
  * Applies the sales that were refused while the site had no dispenser with this pump number. It takes a few at a time,
@@ -24,5 +27,5 @@ export async function applyAwaitingSales({ db, clock, stopping }, { siteId, pump
     return true;
   }
 
-  while (!stopping.aborted && (await inTransaction(db, step, { durable: false }))) await letRequestsRun();
+  while (!stopping.aborted && (await inTransaction(db, step, { durable: false }))) await sleep(PAUSE_MS);
 }

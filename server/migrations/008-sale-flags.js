@@ -21,9 +21,9 @@ async function flagStoredSales(db) {
     .update({ flags: db.raw(`substr(${list}, 2)`) });
 }
 
-const indexSales = (db, name, condition) =>
+const indexSales = (db, name, condition, moreColumns = []) =>
   db.schema.alterTable('sales', (table) =>
-    table.index(['endedAt', 'seq', 'siteId'], `sales_${name}`, { predicate: db.whereRaw(condition) }),
+    table.index(['endedAt', 'seq', 'siteId', ...moreColumns], `sales_${name}`, { predicate: db.whereRaw(condition) }),
   );
 
 async function numberSalesBySequence(db) {
@@ -51,7 +51,8 @@ export async function up(db, { report }) {
 
   report('flagging sales');
   await flagStoredSales(db);
-  await indexSales(db, 'voided', `status = 'voided'`);
+  // Every list of sales counts its voided ones, so this index holds all that a list can be filtered by.
+  await indexSales(db, 'voided', `status = 'voided'`, ['grade', 'flags', 'dispenserId']);
   for (const flag of Object.keys(STORED_FLAGS)) {
     report(`indexing sales by the flag ${flag}`);
     const condition = `flags like '%${flag}%'`;

@@ -14,7 +14,7 @@ const DUE = 'select id from alerts where "notifyAt" <= :now';
 const NUMBER_DUE = `
   update alerts set seq = counter.value - ranked.behind, "notifyAt" = null, "notifiedAt" = :now
   from counter, (select id, row_number() over (order by id desc) - 1 as behind from due) as ranked
-  where alerts.id = ranked.id`;
+  where alerts.id = ranked.id and alerts."notifyAt" <= :now`;
 
 // One statement outside any transaction, so that PostgreSQL frees the counter without waiting to hear from this
 // server again. A row that a site's batch has locked is left for the next time.

@@ -64,7 +64,7 @@ export function matchingSales(db, filters, stretch, { watermark, after, depth } 
   if (watermark !== undefined) sales.where(unindexed(db, 'sales.seq <= ?', [watermark]));
   if (status === 'completed') sales.whereNot(unindexed(db, IS_VOIDED));
 
-  // The partial (endedAt, seq, siteId) index of voided sales, or else that of the flag.
+  // The partial (endedAt, seq, siteId, …) index of voided sales, or else that of the flag.
   const [rare, alsoRare] = [status === 'voided' && IS_VOIDED, flag && hasFlag(flag)].filter(Boolean);
   if (rare) {
     sales.whereRaw(rare).where(atSites).where(ofGrade);
