@@ -10,36 +10,39 @@ import { preparedWithin, within } from './scope.js';
 
 const FEED_LIMIT = 1000;
 
-const DUE = 'select id from alerts where "notifyAt" <= :now';
-const NUMBER_DUE = `
-  update alerts set seq = counter.value - ranked.behind, "notifyAt" = null, "notifiedAt" = :now
-  from counter, (select id, row_number() over (order by id desc) - 1 as behind from due) as ranked
-  where alerts.id = ranked.id and alerts."notifyAt" <= :now`;
-
 // One statement outside any transaction, so that PostgreSQL frees the counter without waiting to hear from this
 // server again. A row that a site's batch has locked is left for the next time.
 async function numberOnPostgres(db, now) {
   const { rowCount } = await db.raw(
-    `with due as (${DUE} for no key update skip locked),
+    `with due as (select id from alerts where "notifyAt" <= :now for no key update skip locked),
     counter as (
       update counters set value = value + (select count(*) from due)
       where name = 'alerts' and exists (select from due) returning value
-    ) ${NUMBER_DUE}`,
+    )
+    update alerts set seq = counter.value - ranked.behind, "notifyAt" = null, "notifiedAt" = :now
+    from counter, (select id, row_number() over (order by id desc) - 1 as behind from due) as ranked
+    where alerts.id = ranked.id`,
     { now },
   );
   return rowCount;
 }
 
 async function numberOnSqlite(db, now) {
-  const { length } = await db.raw(DUE, { now });
-  if (length === 0) return 0;
-  async function number(trx) {
-    await trx.raw(`update counters set value = value + (select count(*) from (${DUE})) where name = 'alerts'`, { now });
-    const counter = `select value from counters where name = 'alerts'`;
-    await trx.raw(`with due as (${DUE}), counter as (${counter}) ${NUMBER_DUE}`, { now });
-  }
-  await inTransaction(db, number);
-  return length;
+  const dueIds = (trx) => trx('alerts').where('notifyAt', '<=', now).pluck('id');
+  if ((await dueIds(db)).length === 0) return 0;
+  return inTransaction(db, async (trx) => {
+    const ids = (await dueIds(trx)).sort();
+    const [{ value }] = await trx('counters')
+      .where({ name: 'alerts' })
+      .increment('value', ids.length)
+      .returning('value');
+    for (const [index, id] of ids.entries()) {
+      await trx('alerts')
+        .where({ id })
+        .update({ seq: value - ids.length + index + 1, notifyAt: null, notifiedAt: now });
+    }
+    return ids.length;
+  });
 }
 
 /** Puts the alerts that are due to notify at the end of the feed, and gives how many. `db` is not a transaction. */

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.js';
 import { searchKey } from '../../validation/searchKey.js';
 
 /** Lets both databases sort names alike: word by word, ignoring case and accents, with "Site 2" before "Site 10". */
@@ -11,4 +12,4 @@ export const sortKey = (name) =>
 export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
 /** Grades, and payment methods, are the same if they differ only in letter case or spaces. */
-export const labelKey = (label) => label.toLowerCase().toUpperCase().replace(/\s/g, '');
+export const labelKey = memoize(1000, (label) => label.toLowerCase().toUpperCase().replace(/\s/g, ''));

@@ -6,7 +6,7 @@ const WORKER = {
   maxThreads: 1,
   niceIncrement: 0,
   idleTimeout: 600_000,
-  resourceLimits: { maxYoungGenerationSizeMb: 16 },
+  resourceLimits: { maxYoungGenerationSizeMb: 8 },
 };
 
 /**
