@@ -1,5 +1,5 @@
-import { memoize } from '../memoize.js';
 import { searchKey } from '../../validation/searchKey.js';
+import { memoize } from '../memoize.js';
 
 /** Lets both databases sort names alike: word by word, ignoring case and accents, with "Site 2" before "Site 10". */
 export const sortKey = (name) =>

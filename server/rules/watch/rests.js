@@ -72,7 +72,9 @@ function limitOf(subject, now) {
   const { firstAt, lastAt, count, sum, squares, longest } = withoutPastFault(subject);
   const mean = sum / count;
   const restsADay = count / Math.max(1, (lastAt - firstAt) / DAY);
-  const beyondChance = Math.log(restsADay / FALSE_ALARMS_A_DAY) / Math.log1p(1 / mean);
+  // Demand that varies by the hour or day makes long rests likelier. The mean that fits their squares allows for it.
+  const tailMean = Math.max(mean, (squares / (sum || 1) - 1) / 2);
+  const beyondChance = Math.log(restsADay / FALSE_ALARMS_A_DAY) / Math.log1p(1 / tailMean);
   const planned = squares / count - mean ** 2 > PLANNED_VARIANCE_RATIO * mean * (mean + 1);
   return Math.ceil(Math.max(LOWEST_LIMIT, beyondChance, longest * (planned ? MARGIN.planned : MARGIN.chance)));
 }
