@@ -32,6 +32,8 @@ export async function run(title, [program, ...args], { env, stdout = 'inherit', 
       PATH: [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter),
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // Expo's search for TypeScript files fails on Node 20, and there are none.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       ...env,
     },
   });

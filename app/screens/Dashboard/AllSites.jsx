@@ -29,7 +29,11 @@ export function AllSites({ navigation, route: { params: { date, only } = {} } })
         testID="all-sites"
         live={live}
         items={sites}
-        header={<Row><SiteSort /></Row>}
+        header={
+          <Row>
+            <SiteSort />
+          </Row>
+        }
         initialNumToRender={12}
         {...touchProps}
         row={(site) => <SiteRow site={site} onChoose={navigateTo.site} />}

@@ -17,21 +17,23 @@ import { VolumeByHour } from './VolumeByHour';
 
 function PastDayBand({ dateLabel, onToday }) {
   return (
-    <View style={[styles.band, { backgroundColor: usePalette().blue.tint }]}><Row spread wrap style={styles.close}>
-      <Row style={styles.date}>
-        <Icon name="calendar" tone="blue" size={16} />
-        <Text type="strong" tone="blue" role="heading" aria-level={2}>
-          {dateLabel}
-        </Text>
-      </Row>
-      {onToday && (
-        <Tappable onPress={onToday}>
-          <Text type="label" tone="blue">
-            Back to today
+    <View style={[styles.band, { backgroundColor: usePalette().blue.tint }]}>
+      <Row spread wrap style={styles.close}>
+        <Row style={styles.date}>
+          <Icon name="calendar" tone="blue" size={16} />
+          <Text type="strong" tone="blue" role="heading" aria-level={2}>
+            {dateLabel}
           </Text>
-        </Tappable>
-      )}
-    </Row></View>
+        </Row>
+        {onToday && (
+          <Tappable onPress={onToday}>
+            <Text type="label" tone="blue">
+              Back to today
+            </Text>
+          </Tappable>
+        )}
+      </Row>
+    </View>
   );
 }
 
@@ -120,7 +122,6 @@ export function DayCard({ reading, dateLabel, links, onToday }) {
 const styles = StyleSheet.create({
   card: { gap: GAP.tight, paddingVertical: GAP.medium, overflow: 'hidden' },
   band: {
-    
     marginTop: -GAP.medium,
     marginHorizontal: -GAP.gutter,
     marginBottom: GAP.tight,

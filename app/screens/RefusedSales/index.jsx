@@ -15,7 +15,8 @@ export function RefusedSales({ route }) {
       endpoint={endpoints.refusedSales}
       args={{ id, date }}
       row={({ externalId, pump, volume, reason, receivedAt }) => (
-        <ListRow testID="refused-row"
+        <ListRow
+          testID="refused-row"
           icon="x-circle"
           tone="amber"
           title={joinWithDots(pump && `Pump ${pump}`, volume && formatVolume(volume)) || 'Unreadable sale'}
