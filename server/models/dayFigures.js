@@ -20,7 +20,8 @@ function totalsReader(columns) {
     db('site_days')
       .select('siteId', ...columns)
       .where({ date: param('date') })
-      .whereIn('siteId', siteIdsWithin(db, scope)),
+      // For all sites it is quicker to read the few archived ones' rows too, which no site then asks for.
+      .modify((query) => (scope.siteId || scope.operatorId) && query.whereIn('siteId', siteIdsWithin(db, scope))),
   );
   return async (db, scope, date) => {
     const rows = await read(db, scope, { date });
