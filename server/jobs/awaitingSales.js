@@ -6,9 +6,6 @@ import { lockSite, updateSite } from '../models/sites.js';
 import { watchScheduleAfter } from '../rules/watch/habits.js';
 import { readEvent } from '../schemas/events.js';
 
-// Long enough for a request to finish, which takes several turns of the event loop.
-const PAUSE_MS = 5;
-
 /**
  * Applies the sales that were refused while the site had no dispenser with this pump number. It takes a few at a time,
  * so that requests are served in between, until none is left or the `stopping` signal comes.
@@ -27,5 +24,10 @@ export async function applyAwaitingSales({ db, clock, stopping }, { siteId, pump
     return true;
   }
 
-  while (!stopping.aborted && (await inTransaction(db, step, { durable: false }))) await sleep(PAUSE_MS);
+  while (!stopping.aborted) {
+    const startedAt = performance.now();
+    if (!(await inTransaction(db, step, { durable: false }))) return;
+    // A request takes several turns of the event loop, and must not meet a slow step at each of them.
+    await sleep(performance.now() - startedAt);
+  }
 }
