@@ -19,6 +19,8 @@ export const tooMany = (message, retryAfterSeconds = 5) =>
 export const unavailable = (message) =>
   Object.assign(new Refusal(503, 'unavailable', message), { retryAfterSeconds: 5 });
 
+export const databaseUnavailable = () => unavailable('The database is unavailable. Try again in a moment.');
+
 export function found(record, thing) {
   if (!record) throw notFound(thing);
   return record;

@@ -1,10 +1,10 @@
 import { isOutage } from '../database/index.js';
-import { Refusal, unavailable } from '../errors.js';
+import { Refusal, databaseUnavailable } from '../errors.js';
 import { loggable } from '../services/logging.js';
 
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
-  if (isOutage(error)) return unavailable('The database is unavailable. Try again in a moment.');
+  if (isOutage(error)) return databaseUnavailable();
   if (error.status === 413) return new Refusal(413, 'too_large', `The body is over the limit of ${error.limit} bytes`);
 
   if (error.status >= 400 && error.status < 500) {

@@ -1,4 +1,4 @@
-import { unavailable } from '../errors.js';
+import { databaseUnavailable } from '../errors.js';
 import { readDashboard } from './dashboardReading.js';
 import { createWorkerPool } from './workerPool.js';
 
@@ -23,7 +23,7 @@ export function createDashboards({ db, clock }, { dataDir, databaseUrl }) {
   async function readNow(request) {
     const now = clock();
     const reply = await (pool ? pool.run({ ...request, now, dataDir }) : readDashboard(db, { ...request, now }));
-    if (!reply) throw unavailable('The database is unavailable. Try again in a moment.');
+    if (!reply) throw databaseUnavailable();
     return reply;
   }
 
