@@ -104,3 +104,34 @@ test('Users Admin sets control, disables and enables, but keeps the last adminis
   await phone.sheet.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('alert')).toContainText(/last active administrator/);
 });
+
+test('Sign-in shows only its latest message', async ({ page, phone, station }) => {
+  const user = await station.operator(OPERATOR, [await station.site('Harbour Road')]);
+  await phone.signIn(OPERATOR);
+  await station.admin.patch(`/users/${user.id}`, { disabled: true });
+  await phone.wait();
+  const ended = phone.text(/session has ended|signed out/i);
+  await expect(ended).toBeVisible();
+  await phone.trySignIn(OPERATOR, 'not the password');
+  await expect(page.getByRole('alert')).toHaveText([/Wrong email or password/]);
+  await expect(ended).toHaveCount(0);
+});
+
+test('a long email and a long word stay inside a small phone', async ({ page, phone, station }) => {
+  await page.setViewportSize({ width: 360, height: 667 });
+  const word = 'w'.repeat(60);
+  const site = await station.site('Harbour Road');
+  await site.raise('warning', word);
+  await station.operator(`${word}@example.com`, [site]);
+  await phone.signIn();
+
+  for (const taps of [[], ['Settings', /^Users Admin/], ['Back', /^Audit Log/]]) {
+    await phone.tap(...taps);
+    const texts = phone.text(new RegExp(word));
+    await expect(texts.first()).toBeVisible();
+    const edges = await texts.evaluateAll((all) =>
+      all.map((text) => text.getBoundingClientRect().left + text.scrollWidth),
+    );
+    expect(Math.max(...edges)).toBeLessThanOrEqual(360);
+  }
+});
