@@ -7,7 +7,7 @@ import { sumOf } from '../rules/sums.js';
 import { NOTICED_CODES } from '../rules/watch/findings.js';
 import { alertsWithin, newestAlerts } from './alerts.js';
 import { preparedWithin, within } from './scope.js';
-import { longOfflineSql, statusSql } from './status.js';
+import { fuelingCountSql, longOfflineSql, statusSql, unavailableSql } from './status.js';
 
 const NEWEST_ALERTS = 5;
 const CUTOFFS = Object.fromEntries(
@@ -28,23 +28,21 @@ const dispensersWithin = (db, scope) =>
 
 const sitesWithin = preparedWithin((db, scope) =>
   db('sites')
-    .select('id', 'name', 'sortName', 'currency', 'timeZone', 'lastGatewayAt', 'backlogReachedAt')
-    .select({
-      dispensers: db('dispensers')
-        .count('*')
-        .where({ siteId: db.ref('sites.id') }),
-    })
+    .leftJoin('dispensers', 'dispensers.siteId', 'sites.id')
+    .select('sites.id', 'sites.name', 'sortName', 'currency', 'timeZone', 'lastGatewayAt', 'backlogReachedAt')
+    .count({ dispensers: 'siteId' })
+    .select({ fueling: fuelingCountSql(db, CUTOFFS) })
     .modify(within, scope)
-    .orderBy('id'),
+    .groupBy('sites.id')
+    .orderBy('sites.id'),
 );
 
-// Most dispensers are idle with no fault. Leaving those out spares the database sorting them into groups.
-const busyOrTroubled = preparedWithin((db, scope) =>
+// Most dispensers are available. Leaving those out spares the database sorting them into groups.
+const unavailableByStatus = preparedWithin((db, scope) =>
   dispensersWithin(db, scope)
     .select('siteId', { status: statusSql(db, CUTOFFS) })
-    .count({ dispensers: '*', heard: 'lastSeenAt', faulty: db.raw('nullif("unresolvedCritical", 0)') })
-    .count({ longOffline: db.raw('nullif(?, false)', [longOfflineSql(db, CUTOFFS)]) })
-    .whereRaw(`(? <> 'idle' or "unresolvedCritical" > 0)`, [statusSql(db, CUTOFFS)])
+    .count({ dispensers: '*', longOffline: db.raw('nullif(?, false)', [longOfflineSql(db, CUTOFFS)]) })
+    .where(unavailableSql(db, CUTOFFS))
     .groupBy('status', 'siteId'),
 );
 
@@ -84,17 +82,20 @@ const latestLongOffline = preparedWithin((db, scope) =>
 function addCounts(sites, statusGroups, alertGroups) {
   const byId = new Map();
   for (const site of sites) {
-    site.counts = { fueling: 0, idle: site.dispensers, offline: 0, locked: 0, alert: 0 };
+    site.counts = { fueling: site.fueling, idle: site.dispensers - site.fueling, offline: 0, locked: 0, alert: 0 };
     site.alerts = { critical: 0, fault: 0, cleared: 0, noticed: 0, open: 0, warning: 0 };
-    byId.set(site.id, Object.assign(site, { faultyInService: 0, longOffline: 0, neverHeard: 0 }));
+    byId.set(site.id, Object.assign(site, { faultyInService: 0, longOffline: 0 }));
   }
-  for (const { siteId, status, dispensers, heard, faulty, longOffline } of statusGroups) {
+  for (const { siteId, status, dispensers, longOffline } of statusGroups) {
     const site = byId.get(siteId);
-    site.counts.idle -= dispensers;
-    site.counts[status] += dispensers;
     site.longOffline += longOffline;
-    site.neverHeard += dispensers - heard;
-    if (status === 'idle' || status === 'fueling') site.faultyInService += faulty;
+
+    if (status === 'idle' || status === 'fueling') {
+      site.faultyInService += dispensers;
+    } else {
+      site.counts[status] = dispensers;
+      site.counts.idle -= dispensers;
+    }
   }
   for (const { siteId, kind, count } of alertGroups) byId.get(siteId).alerts[kind] = count;
 }
@@ -115,8 +116,8 @@ async function readExamples(db, scope, sites, now) {
 /** Each of `sites` has its dispensers' `counts` by status, and its `alerts` counted by kind. */
 export async function readLiveStatus(db, scope, now) {
   const [sites, statusGroups, alertGroups, alerts] = await together(db, [
-    () => sitesWithin(db, scope),
-    () => busyOrTroubled(db, scope, { ...liveCutoffs(now), ...longOfflineCutoffs(now) }),
+    () => sitesWithin(db, scope, liveCutoffs(now)),
+    () => unavailableByStatus(db, scope, { ...liveCutoffs(now), ...longOfflineCutoffs(now) }),
     () => alertCountsBySite(db, scope, { since: clearedUnseenSince(now) }),
     () => newestOpen(db, scope),
   ]);
