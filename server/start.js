@@ -1,6 +1,7 @@
 import { pino } from 'pino';
 import { createApp } from './app.js';
 import { takeDataFolder } from './database/dataFolder.js';
+import { createGroupCommit } from './database/groupCommit.js';
 import { migrate, openDatabase } from './database/index.js';
 import { startMailRunner } from './jobs/mailRunner.js';
 import { finishRecounts } from './jobs/recount.js';
@@ -39,6 +40,7 @@ export async function startServer(settings = {}) {
     throttles,
     passwords: createPasswords(),
     dashboards: createDashboards({ db, clock }, location),
+    groupCommit: createGroupCommit(db),
     writeHealth: createWriteHealth(),
     stopping: stopper.signal,
   };

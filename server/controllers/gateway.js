@@ -36,8 +36,8 @@ export async function postEvents(call) {
     return outcome;
   }
   const durable = events.some(({ type }) => !TRANSIENT_TYPES.includes(type));
-  const storing = inTransaction(db, store, { durable });
-  const { results, raisedAlert } = await (durable ? call.writeHealth.track(storing) : storing);
+  const storing = durable ? call.writeHealth.track(inTransaction(db, store)) : call.groupCommit(siteId, store);
+  const { results, raisedAlert } = await storing;
   if (raisedAlert) await publishAlerts(call);
   return { results };
 }

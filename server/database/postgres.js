@@ -58,7 +58,15 @@ export async function together(steps) {
   return Promise.all(running).finally(() => Promise.allSettled(running));
 }
 
+/** A write to the socket costs more than a small query, so the queries that are ready at one moment share one. */
+function shareNextWrite({ connection: { stream } }) {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 export async function runPrepared(connection, text, values) {
+  shareNextWrite(connection);
   // PostgreSQL keeps a named statement's plan. The right plan for a list depends on its length, so that is not kept.
   const name = values.some(Array.isArray) ? undefined : nameOf(text);
   return (await connection.query({ name, text, values })).rows;

@@ -7,7 +7,7 @@ import { readEvent } from '../../../server/schemas/events.js';
 import { startServer } from '../../../server/start.js';
 import { clientOf, expectHeld, inParallel, promptly, refusalOf } from '../support/client.js';
 import { onPostgres, scratchDatabase } from '../support/database.js';
-import { alert, sale } from '../support/events.js';
+import { alert, heartbeat, sale } from '../support/events.js';
 import { testServer } from '../support/server.js';
 
 /** A loopback relay to the test database that can be cut and restored. */
@@ -94,7 +94,8 @@ async function relayTo(databaseUrl) {
     const events = [sale(), alert()].map((raw) => readEvent(raw, { timeZone: 'UTC', now: server.time }));
     await applyEvents({ db: frozen, site: await lockSite(frozen, site.id), now: server.time }, events);
 
-    const waiting = inParallel(30, () => site.send(sale()));
+    const waiting = inParallel(30, () => Promise.all([site.send(sale()), site.send(heartbeat())]));
+    expect(await promptly(inParallel(10, () => other.send(heartbeat())))).toEqual(Array(10).fill(['accepted']));
     await expectHeld(waiting);
     expect(await promptly(other.send(sale(), alert()))).toEqual(['accepted', 'accepted']);
     expect((await promptly(server.admin.get('/dashboard'))).totals.sales).toBe(1);
