@@ -17,8 +17,10 @@ function prepare(connection, sql) {
   return { statement: statement.raw(), names: statement.columns().map(({ name }) => name) };
 }
 
-function setUp(connection, done) {
+function setUp(connection, done, { mapped }) {
   connection.exec(`pragma busy_timeout = 2000; pragma foreign_keys = ON`);
+  // Each write by another connection empties this one's cache. Mapped pages are read again without a system call.
+  if (mapped) connection.exec(`pragma mmap_size = ${2 ** 31}`);
   if (!connection.readonly)
     connection.exec(`pragma journal_mode = WAL; pragma journal_size_limit = ${WAL_LIMIT_BYTES}; ${SYNC_EACH_COMMIT}`);
   const statementFor = memoize(500, (sql) => prepare(connection, sql));
@@ -27,12 +29,12 @@ function setUp(connection, done) {
 }
 
 /** `image` is a serialized database, with which a worker reads a copy of one that is in memory. */
-export function knexSettings({ dataDir, image, readonly }) {
+export function knexSettings({ dataDir, image, readonly, mapped }) {
   const inMemory = image ? Buffer.from(image.buffer, image.byteOffset, image.byteLength) : ':memory:';
   return {
     client: 'better-sqlite3',
     connection: { filename: dataDir ? databaseFile(dataDir) : inMemory, options: { readonly } },
-    pool: { afterCreate: setUp },
+    pool: { afterCreate: (connection, done) => setUp(connection, done, { mapped }) },
     useNullAsDefault: true,
   };
 }

@@ -5,24 +5,29 @@ import { createWorkerPool } from './workerPool.js';
 const WORKER = {
   maxThreads: 1,
   niceIncrement: 0,
-  idleTimeout: 600_000,
-  resourceLimits: { maxYoungGenerationSizeMb: 8 },
+  concurrentTasksPerWorker: 4,
+  // With Atomics an idle thread is paused, and would not see its connections to PostgreSQL close.
+  atomics: 'disabled',
+  // Starting the thread again would cost the next viewer half a second.
+  idleTimeout: Infinity,
+  resourceLimits: { maxYoungGenerationSizeMb: 24 },
 };
 
 /**
- * Reads Dashboards. SQLite's queries block their thread, so a data folder is read on another, where no gateway waits.
+ * Reads Dashboards on a thread of their own, where no gateway waits for them. A database in memory cannot be shared.
  *
  * Identical requests that arrive during a reading share the next one. So many viewers cannot build a queue, and no
  * reply is older than its request.
  */
-export function createDashboards({ db, clock }, { dataDir, databaseUrl }) {
+export function createDashboards({ db, clock }, location) {
   const pool =
-    dataDir && !databaseUrl ? createWorkerPool(new URL('./dashboardWorker.js', import.meta.url), WORKER) : null;
+    (location.dataDir || location.databaseUrl) &&
+    createWorkerPool(new URL('./dashboardWorker.js', import.meta.url), { ...WORKER, workerData: location });
   const latest = new Map();
 
-  async function readNow(request) {
-    const now = clock();
-    const reply = await (pool ? pool.run({ ...request, now, dataDir }) : readDashboard(db, { ...request, now }));
+  async function readNow(asked) {
+    const request = { ...asked, now: clock() };
+    const reply = await (pool ? pool.run(request) : readDashboard(db, request));
     if (!reply) throw databaseUnavailable();
     return reply;
   }
@@ -43,6 +48,6 @@ export function createDashboards({ db, clock }, { dataDir, databaseUrl }) {
       latest.set(key, reading);
       return reading.reply;
     },
-    close: () => pool?.destroy(),
+    close: () => pool && pool.destroy(),
   };
 }
