@@ -4,7 +4,14 @@ import { inCorrelated, inList, unindexed } from '../database/sql.js';
 import { labelKey } from '../rules/names.js';
 import { stretchesOf } from '../rules/stretches.js';
 import { sumOf } from '../rules/sums.js';
-import { hasFlag, IS_VOIDED, newestFirst, salesBySiteAndGrade } from './sales.js';
+import {
+  hasFlag,
+  IS_FLAGGED_OR_VOIDED,
+  IS_VOIDED,
+  markedSalesBySite,
+  newestFirst,
+  salesBySiteAndGrade,
+} from './sales.js';
 import { siteIdsWithin, within } from './scope.js';
 
 // A run is one site's sales of one grade. A few runs are merged. Many are dense enough to pick out of all the sales.
@@ -56,20 +63,21 @@ export function matchingSales(db, filters, stretch, { watermark, after, depth } 
   const atSites = unindexed(db, 'sales."siteId" in ?', [siteIdsWithin(db, scope).where(inZones)]);
   const ofGrade = grade ? unindexed(db, '?', [inList(db, 'sales.grade', stretch.spellings)]) : {};
 
-  const sales = db('sales')
-    .select('sales.seq')
-    .where('sales.endedAt', '>=', stretch.start)
-    .whereRaw('(sales."endedAt", sales.seq) < (?, ?)', after && after[0] < stretch.end ? after : [stretch.end, 0])
-    .modify(newestFirst);
+  const sales = db('sales').select('sales.seq').where('sales.endedAt', '>=', stretch.start).modify(newestFirst);
+  if (after && after[0] < stretch.end) sales.whereRaw('(sales."endedAt", sales.seq) < (?, ?)', after);
+  else sales.where('sales.endedAt', '<', stretch.end);
   if (watermark !== undefined) sales.where(unindexed(db, 'sales.seq <= ?', [watermark]));
   if (status === 'completed') sales.whereNot(unindexed(db, IS_VOIDED));
 
-  // The partial (endedAt, seq, siteId, …) index of voided sales, or else that of the flag.
   const [rare, alsoRare] = [status === 'voided' && IS_VOIDED, flag && hasFlag(flag)].filter(Boolean);
   if (rare) {
-    sales.whereRaw(rare).where(atSites).where(ofGrade);
+    sales.where(ofGrade);
+    if (alsoRare) sales.where(unindexed(db, alsoRare));
     if (dispenserId) sales.where(unindexed(db, 'sales."dispenserId" = ?', [dispenserId]));
-    return alsoRare ? sales.where(unindexed(db, alsoRare)) : sales;
+    // For several sites, the partial (endedAt, seq, siteId, …) index of voided sales, or else that of the flag.
+    if (!scope.siteId) return sales.whereRaw(rare).where(atSites);
+    sales.from(markedSalesBySite(db)).whereRaw(IS_FLAGGED_OR_VOIDED);
+    return sales.where('sales.siteId', scope.siteId).where(unindexed(db, rare));
   }
 
   // The (dispenserId, endedAt, seq, grade) index.

@@ -14,14 +14,19 @@ const described = (db) =>
     .select('sales.*', 'currency', 'timeZone')
     .select({ siteName: 'sites.name', dispenserName: 'dispensers.name', gradeName: 'site_grades.name' });
 
-// These two conditions are written as their partial indexes declare them, with no bound value, so that those are used.
+// These conditions are written as their partial indexes declare them, with no bound value, so that those are used.
 export const IS_VOIDED = `sales.status = 'voided'`;
+
+export const IS_FLAGGED_OR_VOIDED = `(sales.flags is not null or sales.status = 'voided')`;
 
 /** `flag` is one of `SALE_FLAGS`. */
 export const hasFlag = (flag) => `sales.flags like '%${flag}%'`;
 
 /** The sales, through the (siteId, grade, endedAt, seq) index. */
 export const salesBySiteAndGrade = (db) => indexedBy(db, 'sales', 'sales_siteid_grade_endedat_seq_index');
+
+/** The sales, through the partial (siteId, endedAt, seq, …) index of those that are flagged or voided. */
+export const markedSalesBySite = (db) => indexedBy(db, 'sales', 'sales_marked');
 
 export const findSale = (db, id) => described(db).where('sales.id', id).first();
 
