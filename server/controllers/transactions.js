@@ -3,6 +3,7 @@ import { invalid } from '../errors.js';
 import { findDispenser } from '../models/dispensers.js';
 import { gradesSold } from '../models/grades.js';
 import { countSales } from '../models/saleCounts.js';
+import { withRunGroups } from '../models/saleFilters.js';
 import { pageOfSales } from '../models/salePages.js';
 import { newestSaleNumber } from '../models/saleScans.js';
 import { findSale } from '../models/sales.js';
@@ -30,7 +31,7 @@ export const list = withSnapshot(async (call) => {
   const filters = cursor?.filters ?? asked;
   const differing = Object.keys(asked).find((name) => asked[name] && asked[name] !== filters[name]);
   if (differing) throw invalid(differing, 'This filter differs from the one that the cursor was made with');
-  const query = { ...filters, scope: await scopeFor(call, filters) };
+  const query = await withRunGroups(db, { ...filters, scope: await scopeFor(call, filters) });
 
   const watermark = cursor?.watermark ?? (await newestSaleNumber(db));
   const { total, voided } = cursor ?? (await countSales(db, query));

@@ -6,7 +6,7 @@ import { siteIdsWithin } from './scope.js';
 
 async function countInIndex(db, filters) {
   let count = 0;
-  for (const stretch of await stretchesFor(db, filters)) count += await countOf(matchingSales(db, filters, stretch));
+  for (const stretch of stretchesFor(filters)) count += await countOf(matchingSales(db, filters, stretch));
   return count;
 }
 

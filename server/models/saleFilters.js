@@ -23,12 +23,15 @@ export function runsOf(db, { scope, grade }) {
   return grade ? runs.where('site_grades.key', labelKey(grade)) : runs;
 }
 
+/** Adds to a request's filters their `runGroups`, which each count and page of them needs. */
+export async function withRunGroups(db, filters) {
+  const runs = runsOf(db, filters).select('timeZone', 'grade').count({ runs: '*' });
+  return { ...filters, runGroups: await runs.groupBy('timeZone', 'grade') };
+}
+
 /** The filters' range as stretches of time, each with its number of `runs` and the `spellings` of their grades. */
-export async function stretchesFor(db, filters) {
-  const groups = await runsOf(db, filters)
-    .select('timeZone', 'grade')
-    .count({ runs: '*' })
-    .groupBy('timeZone', 'grade');
+export function stretchesFor(filters) {
+  const groups = filters.runGroups;
   return stretchesOf([...new Set(groups.map(({ timeZone }) => timeZone))], filters).map((stretch) => {
     const inside = groups.filter(({ timeZone }) => stretch.timeZones.includes(timeZone));
     return {

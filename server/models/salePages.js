@@ -7,7 +7,7 @@ import { salesNumbered } from './sales.js';
 export async function pageOfSales(db, filters, { watermark, after, skip, size }) {
   const numbers = [];
   let toSkip = skip;
-  for (const stretch of await stretchesFor(db, filters)) {
+  for (const stretch of stretchesFor(filters)) {
     const wanted = size - numbers.length;
     if (wanted <= 0) break;
     if (after && after[0] < stretch.start) continue;
