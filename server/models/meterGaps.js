@@ -1,13 +1,18 @@
+import { param, prepared } from '../database/prepared.js';
 import { saveRows } from '../database/sql.js';
 import { DAY, localClock } from '../rules/time.js';
+
+const gapsBetween = prepared((db) =>
+  db('meter_gaps')
+    .join('sites', 'sites.id', 'meter_gaps.siteId')
+    .select('siteId', 'timeZone', 'at', 'missingMl')
+    .whereBetween('at', [param('start'), param('end')]),
+);
 
 /** The millilitres that no sale explains on a date at each site, by site id. A site with none is left out. */
 export async function unrecordedMlBySite(db, date) {
   // Gaps are rare, so they are dated here, and follow a site whose time zone is corrected.
-  const gaps = await db('meter_gaps')
-    .join('sites', 'sites.id', 'meter_gaps.siteId')
-    .select('siteId', 'timeZone', 'at', 'missingMl')
-    .whereBetween('at', [Date.parse(date) - DAY, Date.parse(date) + 2 * DAY]);
+  const gaps = await gapsBetween(db, { start: Date.parse(date) - DAY, end: Date.parse(date) + 2 * DAY });
   const bySite = new Map();
   for (const { siteId, timeZone, at, missingMl } of gaps) {
     if (localClock(timeZone, at).date === date) bySite.set(siteId, (bySite.get(siteId) ?? 0) + missingMl);
