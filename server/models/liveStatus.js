@@ -21,7 +21,8 @@ const ALERT_KINDS = {
   cleared: { clearedUnseenSince: param('since') },
   noticed: { state: 'open', source: 'server', code: NOTICED_CODES },
 };
-const COUNTED_ALERTS = { ...ALERT_KINDS, open: { state: 'open' }, warning: { severity: 'warning' } };
+const { cleared: CLEARED, ...UNRESOLVED_KINDS } = ALERT_KINDS;
+const COUNTED_UNRESOLVED = { ...UNRESOLVED_KINDS, open: { state: 'open' }, warning: { severity: 'warning' } };
 
 const dispensersWithin = (db, scope) =>
   db('dispensers').join('sites', 'sites.id', 'dispensers.siteId').modify(within, scope);
@@ -46,17 +47,29 @@ const unavailableByStatus = preparedWithin((db, scope) =>
     .groupBy('status', 'siteId'),
 );
 
-// Grouped outside the union, or SQLite would read every alert in order of site to save itself the sort.
-const alertCountsBySite = preparedWithin((db, scope) => {
-  const ofEachKind = Object.entries(COUNTED_ALERTS).map(([kind, filters]) =>
-    alertsWithin(db, scope, filters).select('siteId', db.raw(`'${kind}' as kind`)),
+/** Counts the rows that have one of each filter's values in its column. */
+function countWhere(db, filters) {
+  const conditions = Object.entries(filters).map(([column, wanted]) => {
+    const values = [wanted].flat();
+    return db.raw(`?? in (${values.map(() => '?')})`, [column, ...values]);
+  });
+  return db.raw(`count(*) filter (where ${conditions.map(() => '?').join(' and ')})`, conditions);
+}
+
+// Grouped by an expression, or SQLite would read every alert in order of site to save itself the sort.
+const alertCountsBySite = (filters, kinds) =>
+  preparedWithin((db, scope) =>
+    alertsWithin(db, scope, filters)
+      .select({ siteId: db.raw('coalesce("siteId", null)') })
+      .select(kinds(db))
+      .groupByRaw('1'),
   );
-  return db
-    .from(db.unionAll(ofEachKind).as('counted'))
-    .select('siteId', 'kind')
-    .count({ count: '*' })
-    .groupBy('siteId', 'kind');
-});
+
+const unresolvedBySite = alertCountsBySite({}, (db) =>
+  Object.fromEntries(Object.entries(COUNTED_UNRESOLVED).map(([kind, filters]) => [kind, countWhere(db, filters)])),
+);
+
+const clearedBySite = alertCountsBySite(CLEARED, (db) => ({ cleared: db.raw('count(*)') }));
 
 const newestOpen = preparedWithin((db, scope) =>
   newestAlerts(db, scope, { state: 'open' }).limit(NEWEST_ALERTS, UNBOUND),
@@ -97,7 +110,7 @@ function addCounts(sites, statusGroups, alertGroups) {
       site.counts.idle -= dispensers;
     }
   }
-  for (const { siteId, kind, count } of alertGroups) byId.get(siteId).alerts[kind] = count;
+  for (const { siteId, ...counts } of alertGroups) Object.assign(byId.get(siteId).alerts, counts);
 }
 
 /** The newest alert or dispenser behind each kind of problem that the sites have. */
@@ -115,13 +128,14 @@ async function readExamples(db, scope, sites, now) {
 
 /** Each of `sites` has its dispensers' `counts` by status, and its `alerts` counted by kind. */
 export async function readLiveStatus(db, scope, now) {
-  const [sites, statusGroups, alertGroups, alerts] = await together(db, [
+  const [sites, statusGroups, unresolved, cleared, alerts] = await together(db, [
     () => sitesWithin(db, scope, liveCutoffs(now)),
     () => unavailableByStatus(db, scope, { ...liveCutoffs(now), ...longOfflineCutoffs(now) }),
-    () => alertCountsBySite(db, scope, { since: clearedUnseenSince(now) }),
+    () => unresolvedBySite(db, scope),
+    () => clearedBySite(db, scope, { since: clearedUnseenSince(now) }),
     () => newestOpen(db, scope),
   ]);
-  addCounts(sites, statusGroups, alertGroups);
+  addCounts(sites, statusGroups, [...unresolved, ...cleared]);
   return { sites, alerts, examples: await readExamples(db, scope, sites, now) };
 }
 
