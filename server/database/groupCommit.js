@@ -1,4 +1,5 @@
 import { setImmediate as letOthersArrive } from 'node:timers/promises';
+import { createTurns } from '../inTurns.js';
 import { inTransaction, together } from './sql.js';
 
 /**
@@ -9,8 +10,8 @@ import { inTransaction, together } from './sql.js';
  */
 export function createGroupCommit(db) {
   const alone = (work) => inTransaction(db, work, { durable: false });
+  const inTurn = createTurns();
   let gathering = null;
-  let latest = null;
 
   function startGroup() {
     const works = new Map();
@@ -24,8 +25,7 @@ export function createGroupCommit(db) {
         );
       return new Map(await inTransaction(db, runAll, { durable: false, lockWaitMs: 0 }));
     }
-    latest = Promise.allSettled([latest]).then(commitAll);
-    return { works, committed: latest };
+    return { works, committed: inTurn('commit', commitAll) };
   }
 
   return function commit(key, work) {

@@ -1,4 +1,6 @@
+import { entryOf } from '../entryOf.js';
 import { databaseUnavailable } from '../errors.js';
+import { createTurns } from '../inTurns.js';
 import { readDashboard } from './dashboardReading.js';
 import { createWorkerPool } from './workerPool.js';
 
@@ -23,7 +25,8 @@ export function createDashboards({ db, clock }, location) {
   const pool =
     (location.dataDir || location.databaseUrl) &&
     createWorkerPool(new URL('./dashboardWorker.js', import.meta.url), { ...WORKER, workerData: location });
-  const latest = new Map();
+  const inTurn = createTurns();
+  const notBegun = new Map();
 
   async function readNow(asked) {
     const request = { ...asked, now: clock() };
@@ -35,18 +38,11 @@ export function createDashboards({ db, clock }, location) {
   return {
     read(request) {
       const key = JSON.stringify(request);
-      const before = latest.get(key);
-      if (before && !before.begun) return before.reply;
-
-      const reading = { begun: false };
-      reading.reply = Promise.allSettled([before?.reply])
-        .then(() => {
-          reading.begun = true;
-          return readNow(request);
-        })
-        .finally(() => latest.get(key) === reading && latest.delete(key));
-      latest.set(key, reading);
-      return reading.reply;
+      function begin() {
+        notBegun.delete(key);
+        return readNow(request);
+      }
+      return entryOf(notBegun, key, () => inTurn(key, begin));
     },
     close: () => pool && pool.destroy(),
   };
