@@ -10,6 +10,7 @@ import { startScheduler } from './jobs/scheduler.js';
 import { listen } from './listen.js';
 import { readSigningSecret } from './models/sessions.js';
 import { createFirstAdmin } from './services/administrators.js';
+import { createCheckpoints } from './services/checkpoints.js';
 import { createDashboards } from './services/dashboards.js';
 import { createPasswords } from './services/passwords.js';
 import { startServerRun } from './services/serverRun.js';
@@ -40,6 +41,7 @@ export async function startServer(settings = {}) {
     throttles,
     passwords: createPasswords(),
     dashboards: createDashboards({ db, clock }, location),
+    checkpoints: createCheckpoints(location),
     groupCommit: createGroupCommit(db),
     writeHealth: createWriteHealth(),
     stopping: stopper.signal,
@@ -52,7 +54,7 @@ export async function startServer(settings = {}) {
     stopper.abort();
     await Promise.all([http?.close(), services.wakeups?.close(), services.reportRunner?.close(), scheduler?.close()]);
     await Promise.all([services.mailRunner?.close(), services.passwords.close(), services.serverRun?.close()]);
-    await services.dashboards.close();
+    await Promise.all([services.dashboards.close(), services.checkpoints.close()]);
     await db.destroy();
     releaseFolder?.();
   }

@@ -1,6 +1,7 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { databaseFile } from '../../../server/database/dataFolder.js';
 import { withConnection } from '../../../server/database/driver.js';
 import { openDatabase } from '../../../server/database/index.js';
 import { refusalOf } from '../support/client.js';
@@ -55,4 +56,16 @@ test('a database that another program has locked gives a 503 until it lets go', 
   const other = openDatabase({ dataDir });
   await expectRecovery({ begin: () => other.raw('begin immediate'), end: () => other.raw('commit') });
   await other.destroy();
+});
+
+test("a pump's many waiting sales are all applied, without filling the WAL for another request to copy", async () => {
+  const site = await server.addSite();
+  for (let batch = 0; batch < 2; batch += 1) await site.send(...Array.from({ length: 1000 }, () => sale({ pump: 2 })));
+  await server.db.raw('pragma wal_checkpoint(TRUNCATE)');
+
+  await site.addPump(2);
+  await server.runJobs('unfinishedEdits');
+  expect(await site.row()).toMatchObject({ sales: 2000, refused: 0 });
+  const [{ wal_autocheckpoint: pages }] = await server.db.raw('pragma wal_autocheckpoint');
+  expect((await stat(`${databaseFile(dataDir)}-wal`)).size).toBeLessThan(pages * 4096);
 });
