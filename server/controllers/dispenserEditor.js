@@ -13,7 +13,7 @@ import { fromThousandths, toThousandths } from '../rules/decimals.js';
 import { editedNozzles } from '../rules/edits.js';
 import { WATCH_NOW } from '../rules/watch/habits.js';
 import { dispenserDetailView } from '../views/dispensers.js';
-import { changesTo, checkPosition, lockRecord, withTransaction } from './helpers.js';
+import { changesTo, checkPosition, lockRecord, waitAWhileFor, withTransaction } from './helpers.js';
 
 const lockDispenser = (call) =>
   lockRecord(call, () => findDispenser(call.db, call.id, call.now), { thing: 'dispenser', history: true });
@@ -30,7 +30,7 @@ const withAwaitingSales = (save) => async (call) => {
   const { db, now } = call;
   const id = await withTransaction(save)(call);
   const find = async () => found(await findDispenser(db, id, now), 'dispenser');
-  if (call.input.pumpNumber) await applyAwaitingSales(call, await find());
+  if (call.input.pumpNumber) await waitAWhileFor(applyAwaitingSales(call, await find()), call);
   return dispenserDetailView(await readDispenserDetail(db, await find()), now);
 };
 

@@ -1,13 +1,26 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { inSnapshot, inTransaction } from '../database/sql.js';
 import { found, invalid } from '../errors.js';
 import { checkRecord } from '../models/scope.js';
 import { lockSite } from '../models/sites.js';
+import { loggable } from '../services/logging.js';
+
+const LONGEST_WAIT_MS = 5000;
 
 /** Gives a controller one consistent view of the database as its `db`. */
 export const withSnapshot = (controller) => (call) => inSnapshot(call.db, (db) => controller({ ...call, db }));
 
 /** Gives a controller a transaction as its `db`. The reply is sent after the commit, and a refusal undoes it all. */
 export const withTransaction = (controller) => (call) => inTransaction(call.db, (db) => controller({ ...call, db }));
+
+/**
+ * Waits for the long work that follows a saved edit, but not until the caller gives up and takes the edit for failed.
+ * The work goes on after the reply, and the job `unfinishedEdits` takes it up if it fails.
+ */
+export function waitAWhileFor(work, { logger, stopping }, ms = LONGEST_WAIT_MS) {
+  const log = (error) => stopping.aborted || logger.error(loggable(error), "An edit's work was not finished");
+  return Promise.race([work.catch(log), sleep(ms, null, { ref: false })]);
+}
 
 /** The fields of `input` that differ from `current`, each as `{ from, to }`, or null if none does. */
 export function changesTo(current, input) {

@@ -18,7 +18,7 @@ import { WATCH_NOW } from '../rules/watch/habits.js';
 import { digestOf, newGatewayKey } from '../services/secrets.js';
 import { listView } from '../views/lists.js';
 import { siteView } from '../views/sites.js';
-import { changesTo, checkPosition, withTransaction } from './helpers.js';
+import { changesTo, checkPosition, waitAWhileFor, withTransaction } from './helpers.js';
 
 export async function list({ db, user, input, now }) {
   const scope = await scopeOf(db, user);
@@ -62,7 +62,7 @@ const saveChanges = withTransaction(async (call) => {
 
 export async function update(call) {
   const site = await saveChanges(call);
-  if (call.input.timeZone) await recountSite(call, site.id);
+  if (call.input.timeZone) await waitAWhileFor(recountSite(call, site.id), call);
   return site;
 }
 
