@@ -9,7 +9,7 @@ import { pumpsWithLastSale } from './dispensers.js';
 import { gradeNamesOn, gradeTotals } from './grades.js';
 import { unrecordedMlBySite } from './meterGaps.js';
 import { nozzlesAt } from './nozzles.js';
-import { preparedWithin, siteIdsWithin } from './scope.js';
+import { atLeastWithin, preparedWithin } from './scope.js';
 
 const NO_SALES = { sales: 0, squaredDecilitres: 0, hours: noHours() };
 const NO_TOTALS = { ...NO_SALES, amount: '0', gatewayAmount: '0', mismatches: 0, implausible: 0, refused: 0 };
@@ -20,8 +20,7 @@ function totalsReader(columns) {
     db('site_days')
       .select('siteId', ...columns)
       .where({ date: param('date') })
-      // For all sites it is quicker to read the few archived ones' rows too, which no site then asks for.
-      .modify((query) => (scope.siteId || scope.operatorId) && query.whereIn('siteId', siteIdsWithin(db, scope))),
+      .modify(atLeastWithin, scope),
   );
   return async (db, scope, date) => {
     const rows = await read(db, scope, { date });

@@ -6,7 +6,7 @@ import { liveCutoffs, longOfflineCutoffs } from '../rules/liveness.js';
 import { sumOf } from '../rules/sums.js';
 import { NOTICED_CODES } from '../rules/watch/findings.js';
 import { alertsWithin, newestAlerts } from './alerts.js';
-import { preparedWithin, within } from './scope.js';
+import { atLeastWithin, preparedWithin, within } from './scope.js';
 import { fuelingCountSql, longOfflineSql, statusSql, unavailableSql } from './status.js';
 
 const NEWEST_ALERTS = 5;
@@ -27,16 +27,18 @@ const COUNTED_UNRESOLVED = { ...UNRESOLVED_KINDS, open: { state: 'open' }, warni
 const dispensersWithin = (db, scope) =>
   db('dispensers').join('sites', 'sites.id', 'dispensers.siteId').modify(within, scope);
 
-const sitesWithin = preparedWithin((db, scope) =>
-  db('sites')
-    .leftJoin('dispensers', 'dispensers.siteId', 'sites.id')
-    .select('sites.id', 'sites.name', 'sortName', 'currency', 'timeZone', 'lastGatewayAt', 'backlogReachedAt')
-    .count({ dispensers: 'siteId' })
-    .select({ fueling: fuelingCountSql(db, CUTOFFS) })
+const sitesWithin = preparedWithin((db, scope) => {
+  const counted = db('dispensers')
+    .select('siteId', { dispensers: db.raw('count(*)'), fueling: fuelingCountSql(db, CUTOFFS) })
+    .modify(atLeastWithin, scope)
+    .groupBy('siteId');
+  return db('sites')
+    .leftJoin(counted.as('counted'), 'counted.siteId', 'sites.id')
+    .select('id', 'name', 'sortName', 'currency', 'timeZone', 'lastGatewayAt', 'backlogReachedAt')
+    .select({ dispensers: db.raw('coalesce(dispensers, 0)'), fueling: db.raw('coalesce(fueling, 0)') })
     .modify(within, scope)
-    .groupBy('sites.id')
-    .orderBy('sites.id'),
-);
+    .orderBy('id');
+});
 
 // Most dispensers are available. Leaving those out spares the database sorting them into groups.
 const unavailableByStatus = preparedWithin((db, scope) =>

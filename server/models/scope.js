@@ -50,3 +50,12 @@ export function preparedWithin(build) {
 }
 
 export const siteIdsWithin = (db, scope) => db('sites').select('sites.id').modify(within, scope);
+
+/**
+ * A Knex modifier for a table with a `siteId`, whose rows are then looked up for sites `within` the scope. For all sites
+ * it is quicker to read the few archived ones' rows too.
+ */
+export function atLeastWithin(query, scope) {
+  if (scope.siteId || scope.operatorId)
+    query.whereIn('siteId', (sites) => sites.select('sites.id').from('sites').modify(within, scope));
+}
