@@ -6,7 +6,9 @@ import { sumOf } from '../sums.js';
 import { DAY } from '../time.js';
 import { finding, timeInWords, WEEK } from './findings.js';
 
-const FALSE_ALARMS_A_DAY = 1 / 10_000;
+// How often chance alone may call one stopped. Together they stay under 1 in 1,000 pump-days, even at a small site,
+// which has more grades than pumps.
+const FALSE_ALARMS_A_DAY = { pump: 1 / 2000, grade: 1 / 5000 };
 const FEWEST_RESTS = 20;
 const LOWEST_LIMIT = 25;
 
@@ -66,46 +68,68 @@ function withoutPastFault(subject) {
   return { ...subject, count: count - 1, sum: sum - longest, squares: squares - longest ** 2, longest: second };
 }
 
+function hasPlannedRests(subject) {
+  const { count, sum, squares } = withoutPastFault(subject);
+  const mean = sum / count;
+  return squares / count - mean ** 2 > PLANNED_VARIANCE_RATIO * mean * (mean + 1);
+}
+
 /** The rest at which a subject has stopped. If customers choose at random, rests have a geometric distribution. */
-function limitOf(subject, now) {
+function limitOf(subject, { falseAlarmsADay, planned, now }) {
   if (subject.count < FEWEST_RESTS || now - subject.firstAt < WEEK) return Infinity;
   const { firstAt, lastAt, count, sum, squares, longest } = withoutPastFault(subject);
-  const mean = sum / count;
   const restsADay = count / Math.max(1, (lastAt - firstAt) / DAY);
   // Demand that varies by the hour or day makes long rests likelier. The mean that fits their squares allows for it.
-  const tailMean = Math.max(mean, (squares / (sum || 1) - 1) / 2);
-  const beyondChance = Math.log(restsADay / FALSE_ALARMS_A_DAY) / Math.log1p(1 / tailMean);
-  const planned = squares / count - mean ** 2 > PLANNED_VARIANCE_RATIO * mean * (mean + 1);
+  const tailMean = Math.max(sum / count, (squares / (sum || 1) - 1) / 2);
+  const beyondChance = Math.log(restsADay / falseAlarmsADay) / Math.log1p(1 / tailMean);
   return Math.ceil(Math.max(LOWEST_LIMIT, beyondChance, longest * (planned ? MARGIN.planned : MARGIN.chance)));
 }
 
-const hasStopped = (subject, now) => subject.rest >= limitOf(subject, now);
+/** Gives each subject its `limit`. Where most have planned rests, so may one that has yet to show it. */
+function withLimits(subjects, falseAlarmsADay, now) {
+  const all = Object.values(subjects);
+  const mostlyPlanned = 2 * all.filter(hasPlannedRests).length > all.length;
+  return new Map(
+    Object.entries(subjects).map(([key, subject]) => {
+      const planned = mostlyPlanned || hasPlannedRests(subject);
+      return [key, { ...subject, limit: limitOf(subject, { falseAlarmsADay, planned, now }) }];
+    }),
+  );
+}
+
+const judged = ({ pumps, grades }, now) => ({
+  pumps: withLimits(pumps, FALSE_ALARMS_A_DAY.pump, now),
+  grades: withLimits(grades, FALSE_ALARMS_A_DAY.grade, now),
+});
+
+const hasStopped = ({ rest, limit }) => rest >= limit;
 
 /** A subject with no sale left in the history keeps its alert, and so does one whose limit has merely moved. */
 function restFinding(code, about, subject, { now, mayRaise = true, evidence }) {
   if (!subject) return [finding(code, about)];
   const stale = now - subject.lastAt > WEEK;
-  if (!stale && 2 * subject.rest < limitOf(subject, now)) return [];
-  return [finding(code, { ...about, message: evidence(subject), due: mayRaise && !stale && hasStopped(subject, now) })];
+  if (!stale && 2 * subject.rest < subject.limit) return [];
+  return [finding(code, { ...about, message: evidence(subject), due: mayRaise && !stale && hasStopped(subject) })];
 }
 
 /** `gradeNames` has the grades on the site's nozzles by key, and each of `dispensers` says if it `isExcusedNow`. */
-export function restFindings({ pumps, grades }, { site, dispensers, gradeNames, now }) {
+export function restFindings(rests, { site, dispensers, gradeNames, now }) {
+  const { pumps, grades } = judged(rests, now);
   const since = ({ lastAt }) => timeInWords(lastAt, site, now);
   function lostItsGrade({ salesByGrade, count }) {
-    const stopped = Object.keys(salesByGrade).filter((key) => hasStopped(grades[key], now));
+    const stopped = Object.keys(salesByGrade).filter((key) => hasStopped(grades.get(key)));
     return 2 * sumOf(stopped, (key) => salesByGrade[key]) > count;
   }
 
   const ofPumps = dispensers.flatMap(({ id, isExcusedNow }) =>
-    restFinding('NO_SALES', { dispenserId: id }, pumps[id], {
+    restFinding('NO_SALES', { dispenserId: id }, pumps.get(id), {
       now,
-      mayRaise: !isExcusedNow && id in pumps && !lostItsGrade(pumps[id]),
+      mayRaise: !isExcusedNow && pumps.has(id) && !lostItsGrade(pumps.get(id)),
       evidence: (pump) => `No sale since ${since(pump)}. The other pumps made ${pump.rest}.`,
     }),
   );
   const ofGrades = [...gradeNames].flatMap(([key, name]) =>
-    restFinding('GRADE_NO_SALES', { grade: key }, grades[key], {
+    restFinding('GRADE_NO_SALES', { grade: key }, grades.get(key), {
       now,
       evidence: (grade) => `No ${name} sold since ${since(grade)}. The other grades made ${grade.rest} sales.`,
     }),
@@ -114,9 +138,8 @@ export function restFindings({ pumps, grades }, { site, dispensers, gradeNames, 
 }
 
 /** The fewest further sales after which a pump or grade could be found to have stopped. */
-export const salesUntilAnyStops = ({ pumps, grades }, now) =>
-  Math.min(
-    ...[...Object.values(pumps), ...Object.values(grades)]
-      .map((subject) => limitOf(subject, now) - subject.rest)
-      .filter((sales) => sales > 0),
-  );
+export function salesUntilAnyStops(rests, now) {
+  const { pumps, grades } = judged(rests, now);
+  const salesLeft = [...pumps.values(), ...grades.values()].map(({ rest, limit }) => limit - rest);
+  return Math.min(...salesLeft.filter((sales) => sales > 0));
+}

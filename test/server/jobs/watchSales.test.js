@@ -60,6 +60,37 @@ describe('a pump that has stopped selling', () => {
     expect(await trade.noticed()).toEqual([]);
   });
 
+  test.each([
+    [
+      'is raised for a long rest where the other pumps take none',
+      [
+        [1, 2, 3],
+        [1, 2, 3],
+      ],
+      1,
+    ],
+    [
+      'is not raised for the same rest where most pumps are coned off in turn',
+      [
+        [2, 3],
+        [1, 3],
+      ],
+      0,
+    ],
+  ])('%s', async (_name, [openFirst, openNext], alerts) => {
+    const salesAt = (pumps, count) => Array.from({ length: count }, () => trade.saleAt(server.time, { pumps }));
+    for (let ago = HISTORY_HOURS; ago > 0; ago -= 24) {
+      await trade.sold(ago, ago - 3, { pumps: openFirst });
+      await trade.sold(ago - 3, ago - 6, { pumps: openNext });
+      await trade.sold(ago - 6, ago - 24);
+    }
+    await site.send(...salesAt([3], 1));
+    server.advance(1);
+    await site.send(...salesAt([1, 2], 33));
+    await trade.pass(1);
+    expect(await trade.noticed()).toHaveLength(alerts);
+  });
+
   test('is never raised for a pump that rests for half of every day', async () => {
     for (let ago = HISTORY_HOURS; ago > 0; ago -= 24) {
       await trade.sold(ago, ago - 12);
