@@ -1,4 +1,4 @@
-import { inTransaction } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { invalid, noAccess, unauthorized } from '../errors.js';
 import { audit } from '../models/audit.js';
 import { endSession, endSessionsOf, findSessionUser, openSession } from '../models/sessions.js';

@@ -1,4 +1,4 @@
-import { inTransaction } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { applyEvents } from '../ingest/index.js';
 import { timeOutOverdue, unansweredCommandsAt } from '../models/commands.js';
 import { dispensersAt } from '../models/dispensers.js';

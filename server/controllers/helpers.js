@@ -1,11 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { inSnapshot, inTransaction } from '../database/sql.js';
+import { inSnapshot, inTransaction } from '../database/transactions.js';
 import { found, invalid } from '../errors.js';
 import { checkRecord } from '../models/scope.js';
 import { lockSite } from '../models/sites.js';
 import { loggable } from '../services/logging.js';
 
-const LONGEST_WAIT_MS = 5000;
+// The app gives up on a request after 15 s.
+const LONGEST_WAIT_MS = 10_000;
 
 /** Gives a controller one consistent view of the database as its `db`. */
 export const withSnapshot = (controller) => (call) => inSnapshot(call.db, (db) => controller({ ...call, db }));

@@ -1,7 +1,8 @@
 // Copies a SQLite database into an empty PostgreSQL, a step of rows at a time.
 import { createHash } from 'node:crypto';
 import { appliedMigrations, applyMigrations } from './index.js';
-import { countOf, inSnapshot, inTransaction, saveRows, withLongQueries } from './sql.js';
+import { countOf, saveRows, withLongQueries } from './sql.js';
+import { inMigration, inSnapshot } from './transactions.js';
 
 const STEP = 2000;
 // These hold whole files and summaries.
@@ -88,4 +89,4 @@ async function copy(source, target, onProgress) {
 
 /** Copies every row and reads it back to check it. It is one commit, so a failure leaves PostgreSQL empty. */
 export const copyDatabase = (sqlite, postgres, onProgress) =>
-  inSnapshot(sqlite, (source) => inTransaction(postgres, (target) => copy(source, target, onProgress)));
+  inSnapshot(sqlite, (source) => inMigration(postgres, (target) => copy(source, target, onProgress)));

@@ -1,6 +1,7 @@
 import { setImmediate as letOthersArrive } from 'node:timers/promises';
 import { createTurns } from '../inTurns.js';
-import { inTransaction, together } from './sql.js';
+import { together } from './sql.js';
+import { inTransaction } from './transactions.js';
 
 /**
  * Gives `commit(key, work)`, which is `inTransaction` for small writes that need not be synced. Those that arrive

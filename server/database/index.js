@@ -1,7 +1,8 @@
 import createKnex from 'knex';
 import { MIGRATIONS, migrationSource } from '../migrations/index.js';
 import { dialectAt, markOutage, withConnection } from './driver.js';
-import { holdLock, inTransaction, withLongQueries } from './sql.js';
+import { holdLock, withLongQueries } from './sql.js';
+import { inMigration } from './transactions.js';
 
 /** A Knex on PostgreSQL (`databaseUrl`), on a SQLite file (`dataDir`) or, with neither, in memory. */
 export function openDatabase(location, logger) {
@@ -40,7 +41,7 @@ export async function applyMigrations(trx, { names = MIGRATIONS, now = Date.now(
 }
 
 /** One commit, so that an interrupted upgrade leaves the database as it was. */
-export const migrate = (db, options) => inTransaction(db, (trx) => applyMigrations(trx, options));
+export const migrate = (db, options) => inMigration(db, (trx) => applyMigrations(trx, options));
 
 /** Where another thread can read this database. One in memory cannot be shared, so it is copied. */
 export async function locationForWorker(db, { databaseUrl, dataDir }) {

@@ -47,10 +47,13 @@ export function knexSettings({ databaseUrl }) {
 export const isOutage = (error) =>
   !(error instanceof pg.DatabaseError) || error.severity === 'FATAL' || OUTAGE.test(error.code);
 
-export const SNAPSHOT = { isolationLevel: 'repeatable read', readOnly: true };
+export const BEGIN_SNAPSHOT = 'begin isolation level repeatable read read only';
+export const BEGIN_WRITE = 'begin';
 
 // Every commit is synced. PostgreSQL does that in its own process, so waiving it would cost this one more than it saves.
-export const write = (db, connection, work) => db.transaction(work, { connection });
+export const withoutSync = (_connection, write) => write();
+
+export const inMigration = (db, connection, work) => db.transaction(work, { connection });
 
 // Every step is waited for, so that none still uses the connection when a failure ends the transaction.
 export async function together(steps) {

@@ -1,36 +1,9 @@
 // What the models need beyond Knex's builder. Where the databases differ, sqlite.js and postgres.js supply their sides.
-import { setTimeout as sleep } from 'node:timers/promises';
+
 import { PAGE_SIZE } from '../../validation/paging.js';
 import { dialectOf, onDriver, withConnection } from './driver.js';
 
-const LOCK_WAIT_MS = 10_000;
-const LONGEST_PAUSE_MS = 250;
-
-/** Thrown in a transaction that needs a row which another has locked. */
-export class LockBusy extends Error {
-  outage = true;
-}
-
 const quoted = (name) => `"${name}"`;
-
-/** Runs `read` on one unchanging view of the database. */
-export const inSnapshot = (db, read) => db.transaction(read, { ...dialectOf(db).SNAPSHOT });
-
-/**
- * Runs `work` as one commit, which is synced to disk unless it need not be `durable`. After a `LockBusy` it is run
- * again. It waits without a connection, so that one stuck site cannot use up the pool.
- */
-export async function inTransaction(db, work, { durable = true, lockWaitMs = LOCK_WAIT_MS } = {}) {
-  const deadline = performance.now() + lockWaitMs;
-  for (let pauseMs = 2; ; pauseMs = Math.min(pauseMs * 1.5, LONGEST_PAUSE_MS)) {
-    try {
-      return await withConnection(db, (connection) => dialectOf(db).write(db, connection, work, { durable }));
-    } catch (error) {
-      if (!(error instanceof LockBusy) || performance.now() > deadline) throw error;
-      await sleep(pauseMs * (0.5 + Math.random()));
-    }
-  }
-}
 
 /** Runs steps that do not depend on each other, and gives their results. PostgreSQL is sent their queries together. */
 export const together = (db, steps) => dialectOf(db).together(steps);

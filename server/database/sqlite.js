@@ -42,14 +42,21 @@ export function knexSettings({ dataDir, image, readonly, mapped }) {
 export const isOutage = (error) => OUTAGE.test(error.code);
 
 // Every transaction already reads one unchanging view.
-export const SNAPSHOT = {};
+export const BEGIN_SNAPSHOT = 'begin';
 
-export async function write(db, connection, work, { durable }) {
+// A plain BEGIN fails at its first write if another process wrote meanwhile. IMMEDIATE waits its turn.
+export const BEGIN_WRITE = 'begin immediate';
+
+export async function withoutSync(connection, write) {
+  connection.exec('pragma synchronous = NORMAL');
+  return write().finally(() => connection.exec(SYNC_EACH_COMMIT));
+}
+
+export async function inMigration(db, connection, work) {
   let failure;
   async function withWriteLock(trx) {
     try {
-      // Knex's plain BEGIN fails at its first write if another process wrote meanwhile. IMMEDIATE waits its turn.
-      connection.exec('rollback; begin immediate');
+      connection.exec(`rollback; ${BEGIN_WRITE}`);
       return await work(trx);
     } catch (error) {
       failure = Object.assign(error, { outage: isOutage(error) });
@@ -57,7 +64,6 @@ export async function write(db, connection, work, { durable }) {
     }
   }
 
-  if (!durable) connection.exec('pragma synchronous = NORMAL');
   try {
     return await db.transaction(withWriteLock, { connection });
   } catch (error) {
@@ -66,7 +72,6 @@ export async function write(db, connection, work, { durable }) {
   } finally {
     // Knex does not roll back after a failed COMMIT.
     if (connection.inTransaction) connection.exec('rollback');
-    if (!durable) connection.exec(SYNC_EACH_COMMIT);
   }
 }
 

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { inTransaction } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { applyEvents } from '../ingest/index.js';
 import { createTurns } from '../inTurns.js';
 import { salesAwaitingPump } from '../models/refusedSales.js';

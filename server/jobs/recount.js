@@ -2,7 +2,7 @@
 //
 // A site's `recountTo` is the newest date still to do. Each step replaces a few whole days, newest first. It reads
 // their sales without the site's lock, and takes the lock only to add what has changed meanwhile and store the result.
-import { inTransaction } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { refusalsByArrival } from '../models/refusedSales.js';
 import { newestSaleNumber, saleScanner, salesStoredAfter, voidedSalesDuring } from '../models/saleScans.js';
 import { lockSite, siteIdsToRecount, updateSite } from '../models/sites.js';

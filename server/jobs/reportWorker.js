@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { stringify } from 'csv-stringify/sync';
 import { isOutage, openDatabase } from '../database/index.js';
-import { inSnapshot } from '../database/sql.js';
+import { inSnapshot } from '../database/transactions.js';
 import { sitesOfReport } from '../models/reports.js';
 import { alertSummary } from './reports/alertSummary.js';
 import { dispenserUptime } from './reports/dispenserUptime.js';

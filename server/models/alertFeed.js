@@ -3,7 +3,7 @@
 // Alerts are numbered after their own commit, from a counter row that stays locked until the numbers are visible. So
 // numbers appear in order and a cursor never passes one that has yet to land, yet no site's batch holds that row.
 import { param, prepared, UNBOUND } from '../database/prepared.js';
-import { inTransaction } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { describedAlerts, whereClearedUnseen } from './alerts.js';
 
 import { preparedWithin, within } from './scope.js';

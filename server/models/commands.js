@@ -1,6 +1,6 @@
 import { v7 as uuid } from 'uuid';
 import { param, prepared } from '../database/prepared.js';
-import { inTransaction } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { isOverdue, timedOut } from '../rules/commands.js';
 import { audit } from './audit.js';
 import { lockSite } from './sites.js';

@@ -1,4 +1,5 @@
-import { holdLock, inList, inTransaction, saveRows } from '../database/sql.js';
+import { holdLock, inList, saveRows } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { isUrgent } from '../rules/alerts.js';
 import { DAY, HOUR } from '../rules/time.js';
 import { endOfFeed } from './alertFeed.js';

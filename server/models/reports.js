@@ -1,5 +1,6 @@
 import { v7 as uuid } from 'uuid';
-import { countOf, inList, inTransaction, pageOf } from '../database/sql.js';
+import { countOf, inList, pageOf } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { listAllSites } from './sites.js';
 import { inSiteSetsWithin, saveSiteSet } from './siteSets.js';
 

@@ -1,6 +1,7 @@
 import { v7 as uuid } from 'uuid';
 import { param, prepared } from '../database/prepared.js';
-import { holdLock, inList, LockBusy } from '../database/sql.js';
+import { holdLock, inList } from '../database/sql.js';
+import { LockBusy } from '../database/transactions.js';
 import { labelKey, sortKey } from '../rules/names.js';
 import { within } from './scope.js';
 

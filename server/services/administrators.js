@@ -1,7 +1,7 @@
 // Creating the first administrator and resetting a locked-out one, for whoever runs the server.
 import { randomBytes } from 'node:crypto';
 import * as field from '../../validation/fields.js';
-import { inTransaction } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { Refusal } from '../errors.js';
 import { audit } from '../models/audit.js';
 import { findUserByEmail, hasUsers, insertUser, issueCode, lockAccounts } from '../models/users.js';

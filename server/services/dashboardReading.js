@@ -1,4 +1,4 @@
-import { inSnapshot } from '../database/sql.js';
+import { inSnapshot } from '../database/transactions.js';
 import { alertCounts } from '../models/alerts.js';
 import { readBreakdown, readDays } from '../models/dayFigures.js';
 import { readCriticalElsewhere, readLiveStatus } from '../models/liveStatus.js';

@@ -12,7 +12,7 @@ const WORKER = {
   atomics: 'disabled',
   // Starting the thread again would cost the next viewer half a second.
   idleTimeout: Infinity,
-  resourceLimits: { maxYoungGenerationSizeMb: 24 },
+  resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 },
 };
 
 /**

@@ -1,4 +1,4 @@
-import { inTransaction } from '../database/sql.js';
+import { inTransaction } from '../database/transactions.js';
 import { cancelBreaksAfter, extendRun, insertRun, recordLastGatewayCall } from '../models/serverRuns.js';
 import { MINUTE } from '../rules/time.js';
 import { loggable } from './logging.js';

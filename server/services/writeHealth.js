@@ -1,5 +1,5 @@
 import { isOutage } from '../database/index.js';
-import { LockBusy } from '../database/sql.js';
+import { LockBusy } from '../database/transactions.js';
 
 // Longer than a gateway waits before it sends a batch again.
 const REMEMBER_MS = 10_000;

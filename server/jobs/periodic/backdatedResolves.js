@@ -1,4 +1,4 @@
-import { inTransaction } from '../../database/sql.js';
+import { inTransaction } from '../../database/transactions.js';
 import { dueResolves, loadAlertBatch, saveAlertBatch } from '../../models/alerts.js';
 import { lockSite } from '../../models/sites.js';
 import { applyDueResolves } from '../../rules/alertOrder.js';

@@ -1,5 +1,5 @@
 // After the server's clock is set back, what was last heard "in the future" would count as online until then.
-import { inTransaction } from '../../database/sql.js';
+import { inTransaction } from '../../database/transactions.js';
 import { dispensersAt, siteIdsHeardAfter, updateDispenser } from '../../models/dispensers.js';
 import { absorbClockStep } from '../../models/offlineSpells.js';
 import { lockSite, updateSite } from '../../models/sites.js';

@@ -1,5 +1,5 @@
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
-import { inTransaction, LockBusy } from '../../database/sql.js';
+import { inTransaction, LockBusy } from '../../database/transactions.js';
 import { lockSite } from '../../models/sites.js';
 import { publishAlerts } from '../../services/alertFeed.js';
 import { loggable } from '../../services/logging.js';

@@ -32,18 +32,23 @@ async function expectRecovery({ begin, end }) {
 test('a reopened database syncs every commit to disk, but for a batch of mere heartbeats', async () => {
   const site = await server.addSite();
   await server.restart();
-  const connection = await withConnection(server.db, (lent) => lent);
-  const synced = [];
-  server.db.on('query', ({ sql }) => {
-    if (/^(COMMIT|update .users)/.test(sql)) synced.push(connection.pragma('synchronous', { simple: true }) === 2);
-  });
+  // Triggers note the setting that each write is made under.
+  await withConnection(server.db, (connection) =>
+    connection.exec(`
+      create temp table synced (fully);
+      create temp trigger on_batch after update on sites
+        begin insert into synced select synchronous = 2 from pragma_synchronous; end;
+      create temp trigger on_edit after update on users
+        begin insert into synced select synchronous = 2 from pragma_synchronous; end`),
+  );
 
   await site.send(heartbeat());
   await site.send(heartbeat(), sale());
   await site.send(saleStart());
   await server.db('users').update({ theme: 'dark' });
   await site.send(alert());
-  expect(synced).toEqual([false, true, false, true, true, true]);
+  expect(await server.db('synced').pluck('fully')).toEqual([0, 1, 0, 1, 1]);
+  await server.restart();
 });
 
 test('a full database gives a 503, stores nothing, and takes the batch once there is room', () =>

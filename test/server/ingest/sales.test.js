@@ -132,6 +132,8 @@ describe('sales refused for an unknown pump', () => {
   test('are applied, however many, when a dispenser is renumbered to it', async () => {
     await inParallel(2, () => site.send(...Array.from({ length: 600 }, () => sale({ pump: 9 }))));
     await server.admin.patch(`/dispensers/${site.pumpIds[2]}`, { pumpNumber: 9 });
+    // On a slow machine the reply comes before the last of them.
+    await server.runJobs('unfinishedEdits');
     expect(await site.row()).toMatchObject({ sales: 1200, refused: 0 });
   });
 });
