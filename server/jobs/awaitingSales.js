@@ -32,10 +32,10 @@ export async function applyAwaitingSales({ db, clock, checkpoints, stopping }, {
 
   await inTurn(`${siteId} ${pump}`, async () => {
     for (let steps = 1; !stopping.aborted; steps += 1) {
-      const startedAt = performance.now();
+      const before = performance.eventLoopUtilization();
       if (!(await inTransaction(db, step, { durable: false }))) return;
       // A request takes several turns of the event loop, and must not meet a slow step at each of them.
-      await sleep(2 * (performance.now() - startedAt));
+      await sleep(2 * performance.eventLoopUtilization(before).active);
       if (steps % STEPS_TO_A_CHECKPOINT === 0) await checkpoints.run();
     }
   });
