@@ -11,7 +11,7 @@ import { inTransaction } from './transactions.js';
  */
 export function createGroupCommit(db) {
   const alone = (work) => inTransaction(db, work, { durable: false });
-  const inTurn = createTurns();
+  const { inTurn } = createTurns();
   let gathering = null;
 
   function startGroup() {

@@ -1,5 +1,4 @@
 // What the models need beyond Knex's builder. Where the databases differ, sqlite.js and postgres.js supply their sides.
-
 import { PAGE_SIZE } from '../../validation/paging.js';
 import { dialectOf, onDriver, withConnection } from './driver.js';
 

@@ -10,7 +10,7 @@ import { readEvent } from '../schemas/events.js';
 const STEPS_TO_A_CHECKPOINT = 3;
 
 // The periodic job also finds sales that a request is still applying, and must not double the pace.
-const inTurn = createTurns();
+const { inTurn } = createTurns();
 
 /**
  * Applies the sales that were refused while the site had no dispenser with this pump number. It takes a few at a time,

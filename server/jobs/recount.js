@@ -3,6 +3,7 @@
 // A site's `recountTo` is the newest date still to do. Each step replaces a few whole days, newest first. It reads
 // their sales without the site's lock, and takes the lock only to add what has changed meanwhile and store the result.
 import { inTransaction } from '../database/transactions.js';
+import { createTurns } from '../inTurns.js';
 import { refusalsByArrival } from '../models/refusedSales.js';
 import { newestSaleNumber, saleScanner, salesStoredAfter, voidedSalesDuring } from '../models/saleScans.js';
 import { lockSite, siteIdsToRecount, updateSite } from '../models/sites.js';
@@ -50,14 +51,18 @@ async function recountDays(db, { site, dates, newestSeq }) {
   });
 }
 
+// The periodic job also finds a recount that an edit is still doing, and must not count the same days beside it.
+const { inTurn } = createTurns();
+
 /** Finishes a site's recount, if it has one to do, unless the `stopping` signal comes first. */
-export async function recountSite({ db, stopping }, siteId) {
-  while (!stopping?.aborted) {
-    const step = await underLock(db, siteId, planStep);
-    if (!step) return;
-    await recountDays(db, step);
-  }
-}
+export const recountSite = ({ db, stopping }, siteId) =>
+  inTurn(siteId, async () => {
+    while (!stopping?.aborted) {
+      const step = await underLock(db, siteId, planStep);
+      if (!step) return;
+      await recountDays(db, step);
+    }
+  });
 
 /** Finishes every site's recount, and calls `onProgress(done, all)` before the first and after each. */
 export async function finishRecounts(services, onProgress) {

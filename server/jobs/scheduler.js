@@ -1,4 +1,5 @@
 import { importFolder } from '../importFolder.js';
+import { createTurns } from '../inTurns.js';
 import { loggable } from '../services/logging.js';
 
 /**
@@ -7,19 +8,11 @@ import { loggable } from '../services/logging.js';
  */
 export async function startScheduler(services, { timed = true } = {}) {
   const jobs = await importFolder(new URL('./periodic/', import.meta.url));
-  const running = new Map();
-
-  function run(name) {
-    const turn = Promise.allSettled([running.get(name)])
-      .then(() => jobs.get(name).run(services))
-      .finally(() => running.get(name) === turn && running.delete(name));
-    running.set(name, turn);
-    return turn;
-  }
+  const { inTurn, isBusy, allEnded } = createTurns();
+  const run = (name) => inTurn(name, () => jobs.get(name).run(services));
 
   function tick(name) {
-    if (!running.has(name))
-      run(name).catch((error) => services.logger.error(loggable(error), `The job ${name} failed`));
+    if (!isBusy(name)) run(name).catch((error) => services.logger.error(loggable(error), `The job ${name} failed`));
   }
 
   const timers = timed ? [...jobs].map(([name, { everyMs }]) => setInterval(tick, everyMs, name)) : [];
@@ -32,7 +25,7 @@ export async function startScheduler(services, { timed = true } = {}) {
 
     async close() {
       timers.forEach(clearInterval);
-      await Promise.allSettled(running.values());
+      await allEnded();
     },
   };
 }

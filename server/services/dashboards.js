@@ -25,7 +25,7 @@ export function createDashboards({ db, clock }, location) {
   const pool =
     (location.dataDir || location.databaseUrl) &&
     createWorkerPool(new URL('./dashboardWorker.js', import.meta.url), { ...WORKER, workerData: location });
-  const inTurn = createTurns();
+  const { inTurn } = createTurns();
   const notBegun = new Map();
 
   async function readNow(asked) {

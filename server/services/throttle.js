@@ -1,4 +1,5 @@
 import { tooMany } from '../errors.js';
+import { createTurns } from '../inTurns.js';
 import { MINUTE } from '../rules/time.js';
 
 const WINDOW_MS = 15 * MINUTE;
@@ -12,13 +13,14 @@ const MAX_WAITING = 100;
  */
 export function createThrottle(clock) {
   const accounts = new Map(); // least recently tried first
+  const { inTurn } = createTurns();
 
   function recordOf(account) {
     for (const [name, { waiting, triedAt }] of accounts) {
       if (waiting > 0 || triedAt > clock() - WINDOW_MS) break;
       accounts.delete(name);
     }
-    const record = accounts.get(account) ?? { failures: [], waiting: 0, turn: Promise.resolve() };
+    const record = accounts.get(account) ?? { failures: [], waiting: 0 };
     accounts.delete(account);
     accounts.set(account, record);
     return Object.assign(record, { triedAt: clock() });
@@ -44,9 +46,7 @@ export function createThrottle(clock) {
       const record = recordOf(account);
       if (record.waiting >= MAX_WAITING) throw tooMany('Too many attempts at once. Try again in a moment.');
       record.waiting += 1;
-      const outcome = record.turn.then(() => judge(record, address, check));
-      record.turn = Promise.allSettled([outcome]).then(() => (record.waiting -= 1));
-      return outcome;
+      return inTurn(account, () => judge(record, address, check)).finally(() => (record.waiting -= 1));
     },
 
     forgive: (account) => accounts.get(account)?.failures.splice(0),
