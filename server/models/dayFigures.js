@@ -20,7 +20,7 @@ function totalsReader(columns) {
     db('site_days')
       .select('siteId', ...columns)
       .where({ date: param('date') })
-      .modify(atLeastWithin, scope),
+      .modify(atLeastWithin, db, scope),
   );
   return async (db, scope, date) => {
     const rows = await read(db, scope, { date });

@@ -30,7 +30,7 @@ const dispensersWithin = (db, scope) =>
 const sitesWithin = preparedWithin((db, scope) => {
   const counted = db('dispensers')
     .select('siteId', { dispensers: db.raw('count(*)'), fueling: fuelingCountSql(db, CUTOFFS) })
-    .modify(atLeastWithin, scope)
+    .modify(atLeastWithin, db, scope)
     .groupBy('siteId');
   return db('sites')
     .leftJoin(counted.as('counted'), 'counted.siteId', 'sites.id')

@@ -55,7 +55,6 @@ export const siteIdsWithin = (db, scope) => db('sites').select('sites.id').modif
  * A Knex modifier for a table with a `siteId`, whose rows are then looked up for sites `within` the scope. For all sites
  * it is quicker to read the few archived ones' rows too.
  */
-export function atLeastWithin(query, scope) {
-  if (scope.siteId || scope.operatorId)
-    query.whereIn('siteId', (sites) => sites.select('sites.id').from('sites').modify(within, scope));
+export function atLeastWithin(query, db, scope) {
+  if (scope.siteId || scope.operatorId) query.whereIn('siteId', siteIdsWithin(db, scope));
 }
