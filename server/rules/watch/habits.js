@@ -4,7 +4,7 @@ import { DAY } from '../time.js';
 import { WEEK } from './findings.js';
 import { addToFlows, flowFindings, noFlows, salesUntilAnySlows } from './flows.js';
 import { addToMeters, GAP_WAIT_MS, meterFindings, nextGapChangeAt, noMeters } from './meters.js';
-import { addToRests, noRests, restFindings, salesUntilAnyStops } from './rests.js';
+import { addToRests, noRests, restFindings, restsWithLimits, salesUntilAnyStops } from './rests.js';
 
 export const HISTORY_MS = 4 * WEEK;
 
@@ -36,13 +36,14 @@ export function judgeHabits({ rests, flows, meters, backlogAt }, forecourt) {
   const { now } = forecourt;
   const settledAt = backlogAt + BACKLOG_PAUSE_MS;
   const settling = backlogAt <= now && now < settledAt;
-  const ofTrade = [...restFindings(rests, forecourt), ...flowFindings(flows, forecourt)];
+  const limited = restsWithLimits(rests, now);
+  const ofTrade = [...restFindings(limited, forecourt), ...flowFindings(flows, forecourt)];
   return {
     findings: [
       ...ofTrade.map((found) => ({ ...found, due: found.due && !settling })),
       ...meterFindings(meters, forecourt),
     ],
-    salesUntilChange: Math.min(salesUntilAnyStops(rests, now), salesUntilAnySlows(flows)),
+    salesUntilChange: Math.min(salesUntilAnyStops(limited), salesUntilAnySlows(flows)),
     changesAt: settling ? settledAt : nextGapChangeAt(meters, now),
   };
 }

@@ -97,7 +97,8 @@ function withLimits(subjects, falseAlarmsADay, now) {
   );
 }
 
-const judged = ({ pumps, grades }, now) => ({
+/** The rests as they are judged: `pumps` and `grades` by key, each with its `limit`. */
+export const restsWithLimits = ({ pumps, grades }, now) => ({
   pumps: withLimits(pumps, FALSE_ALARMS_A_DAY.pump, now),
   grades: withLimits(grades, FALSE_ALARMS_A_DAY.grade, now),
 });
@@ -113,8 +114,7 @@ function restFinding(code, about, subject, { now, mayRaise = true, evidence }) {
 }
 
 /** `gradeNames` has the grades on the site's nozzles by key, and each of `dispensers` says if it `isExcusedNow`. */
-export function restFindings(rests, { site, dispensers, gradeNames, now }) {
-  const { pumps, grades } = judged(rests, now);
+export function restFindings({ pumps, grades }, { site, dispensers, gradeNames, now }) {
   const since = ({ lastAt }) => timeInWords(lastAt, site, now);
   function lostItsGrade({ salesByGrade, count }) {
     const stopped = Object.keys(salesByGrade).filter((key) => hasStopped(grades.get(key)));
@@ -138,8 +138,7 @@ export function restFindings(rests, { site, dispensers, gradeNames, now }) {
 }
 
 /** The fewest further sales after which a pump or grade could be found to have stopped. */
-export function salesUntilAnyStops(rests, now) {
-  const { pumps, grades } = judged(rests, now);
+export function salesUntilAnyStops({ pumps, grades }) {
   const salesLeft = [...pumps.values(), ...grades.values()].map(({ rest, limit }) => limit - rest);
   return Math.min(...salesLeft.filter((sales) => sales > 0));
 }
