@@ -38,6 +38,8 @@ test('a reopened database syncs every commit to disk, but for a batch of mere he
       create temp table synced (fully);
       create temp trigger on_batch after update on sites
         begin insert into synced select synchronous = 2 from pragma_synchronous; end;
+      create temp trigger on_feed after update on counters
+        begin insert into synced select synchronous = 2 from pragma_synchronous; end;
       create temp trigger on_edit after update on users
         begin insert into synced select synchronous = 2 from pragma_synchronous; end`),
   );
@@ -47,7 +49,7 @@ test('a reopened database syncs every commit to disk, but for a batch of mere he
   await site.send(saleStart());
   await server.db('users').update({ theme: 'dark' });
   await site.send(alert());
-  expect(await server.db('synced').pluck('fully')).toEqual([0, 1, 0, 1, 1]);
+  expect(await server.db('synced').pluck('fully')).toEqual([0, 1, 0, 1, 1, 1]);
   await server.restart();
 });
 

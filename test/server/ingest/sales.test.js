@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { inParallel, refusalOf } from '../support/client.js';
 import { heartbeat, sale, secondsIn, START, voidOf } from '../support/events.js';
 import { testServer } from '../support/server.js';
@@ -132,8 +133,8 @@ describe('sales refused for an unknown pump', () => {
   test('are applied, however many, when a dispenser is renumbered to it', async () => {
     await inParallel(2, () => site.send(...Array.from({ length: 600 }, () => sale({ pump: 9 }))));
     await server.admin.patch(`/dispensers/${site.pumpIds[2]}`, { pumpNumber: 9 });
-    // On a slow machine the reply comes before the last of them.
-    await server.runJobs('unfinishedEdits');
+    // On a slow machine the reply comes before the last of them. No job runs here, so the edit itself must finish.
+    while ((await site.row()).refused > 0) await sleep(100);
     expect(await site.row()).toMatchObject({ sales: 1200, refused: 0 });
   });
 });
