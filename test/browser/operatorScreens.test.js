@@ -147,6 +147,27 @@ test('a fill at about 14:20 three days ago is on the first page, once its day an
   await expect(phone.part('transaction-row').filter({ hasText: '77.00' })).toBeInViewport();
 });
 
+test('a page that is turned while the list is still scrolling stays turned', async ({ page, phone, station }) => {
+  const site = await station.site('Harbour Road');
+  await site.sell(...Array.from({ length: 30 }, (_, index) => ({ volume: index + 1 })));
+  await phone.signIn();
+  await phone.openTab('Transactions');
+  const rows = phone.part('transaction-row');
+  await expect(rows).toHaveCount(25);
+  await rows.nth(12).scrollIntoViewIfNeeded();
+
+  await phone.button('Next').evaluate(async (next) => {
+    const frame = () => new Promise(requestAnimationFrame);
+    await frame().then(frame);
+    next.scrollIntoView();
+    await frame().then(frame);
+    next.click();
+  });
+  // The list that has gone reports the end of its scroll a moment later.
+  await page.waitForTimeout(500);
+  await expect(rows).toHaveCount(5);
+});
+
 test('page 2 repeats no row of page 1 while sales arrive, and the header counts voids apart', async ({
   phone,
   station,

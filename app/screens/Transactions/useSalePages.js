@@ -35,7 +35,11 @@ export function useSalePages(filters) {
 
     onScroll({ nativeEvent }) {
       const scrolled = nativeEvent.contentOffset.y > 0;
-      if (cursors.length === 0 && scrolled !== Boolean(held)) setPlace({ ...latest, held: scrolled ? data : null });
+      // A scroll's last event can come after the page or the filters have changed.
+      setPlace((place) => {
+        const onFirstPage = place.key === key && place.cursors.length === 0;
+        return onFirstPage && scrolled !== Boolean(place.held) ? { ...latest, held: scrolled ? data : null } : place;
+      });
     },
   };
 }
